@@ -1,3 +1,4 @@
+import { createFakeBilling, FAKE_OUTCOMES, type FakeBillingOptions } from './fakeBilling';
 import { buildPrintDocument } from '../lib/print/buildPrintDocument';
 import { compressPhoto, toDataUri } from '../services/photos/compressPhoto';
 import { createPhotoFileName } from '../services/photos/devicePhotoStorage';
@@ -6,7 +7,6 @@ import type { Printer } from '../services/printing/Printer';
 import type { Services } from '../services/Services';
 import type { Speech } from '../services/speech/Speech';
 import { createAsyncStorageHuntStore } from '../services/storage/asyncStorageHuntStore';
-import { createFakeBilling, FAKE_OUTCOMES, type FakeBillingOptions } from './fakeBilling';
 
 const PHOTO_KEY_PREFIX = 'fake-photo:';
 const SPEECH_MS_PER_CHARACTER = 30;

@@ -1,13 +1,13 @@
 import { registerDevMenuItems } from 'expo-dev-client';
 
-import { createDeviceServices } from '../services/deviceServices';
-import type { Services } from '../services/Services';
 import {
   createFakeBilling,
   DEFAULT_FAKE_BILLING_OPTIONS,
   FAKE_OUTCOMES,
   type FakeBillingOptions,
 } from './fakeBilling';
+import { createDeviceServices } from '../services/deviceServices';
+import type { Services } from '../services/Services';
 
 /** Longer than the app's 15-second purchase timeout. */
 const SLOW_REPLY_DELAY_MS = 20_000;

@@ -35,7 +35,7 @@ function renderCard({ position, clueText, photoUri, hint, hunterName }: CardEgg)
   if (clueText !== null) {
     clue = renderUserText('clue', layout.clueText);
   } else if (photoUri !== null) {
-    clue = `<img class="photo" alt="Photo clue" style="max-height: ${layout.photoHeight}px" src="${escapeHtml(photoUri)}">`;
+    clue = `<img class="photo" alt="Photo clue" style="max-height: ${layout.clueHeight}px" src="${escapeHtml(photoUri)}">`;
   }
   const hintBox = hint
     ? `<div class="hint" style="font-size: ${layout.hintFontSize}px">${BULB_SVG}${renderUserText('hint-text', hint)}</div>`

@@ -126,7 +126,7 @@ export function renderMeadow(position: number): string {
     `<use href="#egg-${getPaletteIndex(position + offset)}" transform="translate(${x} ${y}) rotate(${angle}) scale(${scale}) translate(-50 -126)"/>`;
 
   return `<svg class="meadow" viewBox="0 0 326 64">
-    <path d="M0 14Q70 2 160 26T326 12V64H0Z" fill="#BFE5B8"/>
+    <path d="M0 16Q60 6 150 22T326 14V64H0Z" fill="#BFE5B8"/>
     <path d="M0 40Q90 26 180 40T326 34V64H0Z" fill="#98D49B"/>
     ${drawEgg(0, 42, 57, -10, 0.37)}${drawEgg(2, 72, 59, 14, 0.27)}${drawEgg(3, 282, 58, 10, 0.33)}
     <use href="#grass" x="25" y="59"/><use href="#grass" x="90" y="61"/><use href="#grass" x="297" y="60"/>

@@ -31,7 +31,7 @@ function estimateCharacterWidth(character: string): number {
   if (/[ ,.'’!:;ijl]/.test(character)) return 0.31;
   if (/[frt]/.test(character)) return 0.44;
   if (/[mwMW@%]/.test(character)) return 1;
-  if (/[a-z0-9]/.test(character)) return 0.62;
+  if (/[a-z0-9]/.test(character)) return 0.6;
   const codePoint = character.codePointAt(0) ?? 0;
   // Capitals, accented Latin, Greek, Cyrillic, Hebrew and Arabic.
   if (codePoint < 0x900) return 0.78;
@@ -39,10 +39,10 @@ function estimateCharacterWidth(character: string): number {
   return codePoint < 0x2190 || (codePoint >= 0x2e80 && codePoint <= 0xffff) ? 1.05 : 1.3;
 }
 
-function estimateLineCount(paragraph: string, lineWidthEm: number): number {
+export function estimateLineCount(paragraph: string, lineWidthEm: number): number {
   let lineCount = 1;
   let usedWidth = 0;
-  for (const word of paragraph.split(' ')) {
+  for (const word of paragraph.split(/\s+/)) {
     const widths = Array.from(word, estimateCharacterWidth);
     const wordWidth = widths.reduce((sum, width) => sum + width, 0);
     if (usedWidth > 0 && usedWidth + wordWidth > lineWidthEm) {
@@ -62,13 +62,9 @@ function estimateLineCount(paragraph: string, lineWidthEm: number): number {
   return lineCount;
 }
 
-/** Estimates the height of wrapped text. The print view is not scripted, so it cannot measure. */
+/** Estimates the height of one wrapped paragraph. The print view runs no script to measure it. */
 export function estimateTextHeight(text: string | null, fontSize: number, width: number): number {
-  if (!text) return 0;
-  const lineCount = text
-    .split('\n')
-    .reduce((sum, paragraph) => sum + estimateLineCount(paragraph, width / fontSize), 0);
-  return lineCount * fontSize * LINE_HEIGHT;
+  return text ? estimateLineCount(text, width / fontSize) * fontSize * LINE_HEIGHT : 0;
 }
 
 /** Splits `items` in order into groups whose sizes sum to at most `capacity`. */

@@ -54,13 +54,16 @@ export function createStoreBilling(): Billing {
     const paidPurchases = premiumPurchases.filter(
       ({ purchaseState }) => purchaseState === 'purchased',
     );
+    let outcome: OwnershipOutcome = null;
     if (paidPurchases.length > 0) {
       await grantAndFinish(paidPurchases);
-      resolveActiveBuy?.('success');
-      return 'success';
+      outcome = 'success';
+    } else if (premiumPurchases.some(({ purchaseState }) => purchaseState === 'pending')) {
+      outcome = 'pending';
     }
-    const isPending = premiumPurchases.some(({ purchaseState }) => purchaseState === 'pending');
-    return isPending ? 'pending' : null;
+    // Android leaves a request open when the purchase is dated before it, as with a fast clock.
+    if (outcome) resolveActiveBuy?.(outcome);
+    return outcome;
   }
 
   async function queryPurchases(): Promise<OwnershipOutcome> {

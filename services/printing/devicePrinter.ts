@@ -1,10 +1,10 @@
 import { type FilePrintOptions, printAsync, type PrintOptions } from 'expo-print';
 
+import type { Printer } from './Printer';
 import { buildPrintDocument } from '../../lib/print/buildPrintDocument';
 import type { PrintableEgg, PrintableHunt } from '../../lib/print/PrintableHunt';
 import { compressPhoto, toDataUri } from '../photos/compressPhoto';
 import { deleteFile } from '../photos/devicePhotoStorage';
-import type { Printer } from './Printer';
 
 /** About 270 dpi at the size of a clue card. */
 const PHOTO_MAX_EDGE_PX = 800;
