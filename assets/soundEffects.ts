@@ -1,0 +1,4 @@
+export const SOUND_EFFECTS = {
+  foundChime: require('./audio/found-chime.m4a'),
+  fanfare: require('./audio/fanfare.m4a'),
+};
