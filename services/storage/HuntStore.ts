@@ -1,6 +1,6 @@
 /** Raw stored text, so that a value which does not parse can be reported and left untouched. */
 export interface StoredValues {
-  hunts: { id: string; json: string }[];
+  huntJsons: string[];
   settingsJson: string | null;
 }
 

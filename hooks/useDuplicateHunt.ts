@@ -1,0 +1,39 @@
+import { useStores } from './AppProvider';
+import { useOpenPlannerRoute } from './usePlannerNavigation';
+import { removeCustomEggs } from '../lib/duplicateHunt';
+import type { Hunt } from '../lib/hunt';
+import { HuntRuleError } from '../lib/huntRules';
+import { FREE_CUSTOM_CLUE_LIMIT } from '../lib/limits';
+import { routes } from '../lib/routes';
+import { formatCount } from '../lib/text';
+import { StorageFullError } from '../services/photos/PhotoStorage';
+
+export function useDuplicateHunt() {
+  const { feedback, photoActions } = useStores();
+  const { showDialog, showToast } = feedback.getState();
+  const openPlannerRoute = useOpenPlannerRoute();
+
+  function offerPartialCopy(hunt: Hunt) {
+    showDialog({
+      title: 'Not enough free clues',
+      message: `“${hunt.name}” has ${formatCount(hunt.customClues.length, 'clue')} of your own. The free version keeps ${FREE_CUSTOM_CLUE_LIMIT} across all your hunts.`,
+      actions: [
+        { label: 'Copy riddles only', onPress: () => void duplicate(removeCustomEggs(hunt)) },
+        { label: 'Get Premium', onPress: () => openPlannerRoute(routes.premium) },
+      ],
+    });
+  }
+
+  async function duplicate(hunt: Hunt) {
+    try {
+      const { hunt: copy } = await photoActions.copyHunt(hunt);
+      showToast(`Added “${copy.name}” to your hunts`);
+    } catch (error) {
+      if (error instanceof HuntRuleError) offerPartialCopy(hunt);
+      else if (error instanceof StorageFullError) showToast('Not enough space');
+      else showToast('The photos couldn’t be copied. Try again.');
+    }
+  }
+
+  return duplicate;
+}
