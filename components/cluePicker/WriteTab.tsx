@@ -1,0 +1,58 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
+import { useStores } from '../../hooks/AppProvider';
+import { useClueForm, useHasClueChanges } from '../../hooks/useClueForm';
+import { useEditHunt } from '../../hooks/useEditHunt';
+import { goBack } from '../../hooks/usePlannerNavigation';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { EMPTY_CLUE_DRAFT, toStoredDraft } from '../../lib/forms';
+import { addTextEgg, setHuntOptions } from '../../lib/huntEdits';
+import { layout } from '../../theme';
+import { ClueDetailFields, ClueTextField } from '../clueEditor/ClueFields';
+import type { HuntScreenProps } from '../shell/HuntRoute';
+import { BottomBar } from '../ui/BottomBar';
+import { Button } from '../ui/Button';
+import { ScreenScrollView } from '../ui/Screen';
+
+export function WriteTab({ hunt }: HuntScreenProps) {
+  const { hunts, feedback } = useStores();
+  const editHunt = useEditHunt(hunt.id);
+  const form = useClueForm('customText', hunt.clueDraft ?? EMPTY_CLUE_DRAFT);
+  const { control, getValues, handleSubmit, reset } = form;
+  const clearForm = () => reset(EMPTY_CLUE_DRAFT);
+  const allowLeaving = useUnsavedChangesGuard(
+    useHasClueChanges(control, EMPTY_CLUE_DRAFT),
+    clearForm,
+  );
+
+  // The Photo tab can open system settings, where a permission change may terminate the app.
+  const storeDraft = useCallback(() => {
+    const clueDraft = toStoredDraft(getValues());
+    const storedHunt = hunts.getState().hunts.get(hunt.id);
+    if (storedHunt && storedHunt.clueDraft !== clueDraft) {
+      editHunt((current) => setHuntOptions(current, { clueDraft }));
+    }
+  }, [editHunt, getValues, hunt.id, hunts]);
+  useFocusEffect(useCallback(() => storeDraft, [storeDraft]));
+
+  const save = handleSubmit((fields) => {
+    if (!editHunt((current, context) => addTextEgg(current, fields, context))) return;
+    feedback.getState().showToast(`Egg ${hunt.eggs.length + 1} added`);
+    clearForm();
+    allowLeaving();
+    goBack();
+  });
+
+  return (
+    <>
+      <ScreenScrollView>
+        <ClueTextField control={control} />
+        <ClueDetailFields control={control} />
+      </ScreenScrollView>
+      <BottomBar>
+        <Button label="Save" onPress={() => void save()} style={layout.fill} />
+      </BottomBar>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { useCallback, useState } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+
+import { DRAG_DELAY_MS, EggCard } from './EggCard';
+import { EmptyHunt } from './EmptyHunt';
+import { HuntOverview } from './HuntOverview';
+import { PasscodeSuggestion } from './PasscodeSuggestion';
+import { useEditHunt } from '../../hooks/useEditHunt';
+import type { Hunt } from '../../lib/hunt';
+import { moveEgg } from '../../lib/huntEdits';
+import { layout, spacing } from '../../theme';
+
+/** Just after the card's long press, so that the pan never competes with swipe-back. */
+const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
+const CELL_ANIMATIONS = { opacity: 1 };
+
+export function EggList({ hunt }: { hunt: Hunt }) {
+  const editHunt = useEditHunt(hunt.id);
+  const [panGesture] = useState(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS));
+  const eggCount = hunt.eggs.length;
+
+  const handleMove = useCallback(
+    (fromIndex: number, toIndex: number) => {
+      editHunt((current) => moveEgg(current, fromIndex, toIndex));
+      AccessibilityInfo.announceForAccessibility(`Now egg ${toIndex + 1}`);
+    },
+    [editHunt],
+  );
+
+  return (
+    <ReorderableList
+      testID="egg-list"
+      data={hunt.eggs}
+      keyExtractor={(egg) => egg.id}
+      renderItem={({ item }) => (
+        <EggCard egg={item} isLast={item.position === eggCount} onMove={handleMove} />
+      )}
+      onReorder={({ from, to }) => handleMove(from, to)}
+      panGesture={panGesture}
+      cellAnimations={CELL_ANIMATIONS}
+      shouldUpdateActiveItem
+      initialNumToRender={8}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={<HuntOverview hunt={hunt} />}
+      ListEmptyComponent={<EmptyHunt huntId={hunt.id} />}
+      ListFooterComponent={PasscodeSuggestion}
+      contentContainerStyle={[layout.content, styles.list]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: spacing.lg },
+});

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+
+import { EggStrip } from './EggStrip';
+import { PlayIconButton } from './PlayButton';
+import { useSettingsStore } from '../../hooks/useStoreState';
+import type { Egg, Hunt } from '../../lib/hunt';
+import { colors, layout, radius, sizes, spacing } from '../../theme';
+import { AppText } from '../ui/AppText';
+
+interface PlayHeaderProps {
+  hunt: Hunt;
+  shownEgg: Egg;
+  onExit: () => void;
+  onRequestOverride: () => void;
+}
+
+export function PlayHeader({ hunt, shownEgg, onExit, onRequestOverride }: PlayHeaderProps) {
+  const isSoundOn = useSettingsStore((state) => state.settings.soundOn);
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
+  return (
+    <View style={[layout.content, styles.header]}>
+      <View style={styles.topRow}>
+        <PlayIconButton icon="chevron-back" label="Back" onPress={onExit} />
+        <View style={[layout.center, styles.pill, styles.title]}>
+          <AppText
+            role="heading"
+            variant="playHeading"
+            color="playText"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.1}
+          >
+            Egg {shownEgg.position} of {hunt.eggs.length}
+          </AppText>
+        </View>
+        <PlayIconButton
+          icon={isSoundOn ? 'volume-high' : 'volume-mute'}
+          label={isSoundOn ? 'Mute sound' : 'Turn sound on'}
+          onPress={() => void updateSettings({ soundOn: !isSoundOn })}
+        />
+      </View>
+      <View style={[styles.pill, styles.stripRow]}>
+        <EggStrip hunt={hunt} shownEgg={shownEgg} />
+        <View style={styles.divider} />
+        <OverrideButton onPress={onRequestOverride} />
+      </View>
+    </View>
+  );
+}
+
+export function OverrideButton({ onPress }: { onPress: () => void }) {
+  return (
+    <PlayIconButton
+      icon="help-buoy-outline"
+      label="Grown-up help"
+      color="textTertiary"
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { zIndex: 1, gap: spacing.sm },
+  topRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  pill: { backgroundColor: colors.surface, borderRadius: radius.pill },
+  title: { flexShrink: 1, minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  stripRow: { flexDirection: 'row', alignItems: 'center', overflow: 'hidden' },
+  divider: { width: 1, height: 28, backgroundColor: colors.border },
+});

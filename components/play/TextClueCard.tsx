@@ -1,0 +1,76 @@
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { PlayCard } from './PlayCard';
+import { ILLUSTRATIONS } from '../../assets/illustrations';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { getClueFontSize } from '../../lib/clueFontSize';
+import { radius, spacing, textStyles } from '../../theme';
+import { AppText } from '../ui/AppText';
+import { Picture } from '../ui/Picture';
+
+const TABLET_FONT_SIZE = 38;
+const LINE_HEIGHT_RATIO = textStyles.clue.lineHeight / textStyles.clue.fontSize;
+
+interface TextClueCardProps {
+  text: string;
+  turnLabel: ReactNode;
+  hint: ReactNode;
+}
+
+export function TextClueCard({ text, turnLabel, hint }: TextClueCardProps) {
+  const { contentWidth, isCompact, isWide } = useWindowLayout();
+  const scrollRef = useRef<ScrollView>(null);
+  const padding = isCompact ? spacing.md : spacing.lg;
+  const maxFontSize = isWide ? TABLET_FONT_SIZE : textStyles.clue.fontSize;
+  const fontSize = getClueFontSize(text, contentWidth - 2 * padding, maxFontSize);
+
+  function revealOverflow() {
+    if (hint) scrollRef.current?.scrollToEnd();
+    scrollRef.current?.flashScrollIndicators();
+  }
+
+  return (
+    <View style={styles.area}>
+      <View style={styles.topSpace} />
+      {!isCompact && <Picture source={ILLUSTRATIONS.rabbitPeeking} style={styles.rabbit} />}
+      <PlayCard style={styles.card}>
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          persistentScrollbar
+          alwaysBounceVertical={false}
+          onContentSizeChange={revealOverflow}
+          style={styles.scroller}
+          contentContainerStyle={[
+            styles.content,
+            { paddingHorizontal: padding, paddingVertical: padding + spacing.sm },
+          ]}
+        >
+          {turnLabel}
+          <AppText
+            variant="clue"
+            color="playText"
+            isCentered
+            maxFontSizeMultiplier={2}
+            style={{ fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) }}
+          >
+            {text}
+          </AppText>
+          {hint}
+        </ScrollView>
+      </PlayCard>
+      <View style={styles.bottomSpace} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+  topSpace: { flex: 1 },
+  bottomSpace: { flex: 4 },
+  rabbit: { zIndex: 1, alignSelf: 'center', width: 106, height: 104, marginBottom: -11 },
+  card: { flexShrink: 1 },
+  scroller: { flexGrow: 0, borderRadius: radius.play },
+  content: { gap: spacing.md },
+});

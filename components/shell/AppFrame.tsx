@@ -1,0 +1,37 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { useBackgroundTimeout } from '../../hooks/useBackgroundTimeout';
+import { useFeedbackStore, useGateStore } from '../../hooks/useStoreState';
+import { Gate } from '../gate/Gate';
+import { DialogHost } from '../ui/DialogHost';
+import { OverlayHost } from '../ui/Overlay';
+import { ToastHost } from '../ui/ToastHost';
+
+/** The providers, and the layers that can appear above any screen. */
+export function AppFrame({ children }: { children: ReactNode }) {
+  const gateRequest = useGateStore((state) => state.request);
+  const coverPlanner = useGateStore((state) => state.coverPlanner);
+  const hideDialog = useFeedbackStore((state) => state.hideDialog);
+
+  useBackgroundTimeout(() => {
+    // A dialog is a native modal, so it would stay pressable above the gate.
+    hideDialog();
+    coverPlanner();
+  });
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <StatusBar style="dark" />
+        <OverlayHost overlay={gateRequest && <Gate request={gateRequest} />}>
+          {children}
+        </OverlayHost>
+        <DialogHost />
+        <ToastHost />
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

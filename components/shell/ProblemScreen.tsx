@@ -1,0 +1,42 @@
+import { goHome } from '../../hooks/usePlannerNavigation';
+import { layout } from '../../theme';
+import { BottomBar } from '../ui/BottomBar';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { RabbitPortrait } from '../ui/RabbitPortrait';
+import { Screen, ScreenScrollView } from '../ui/Screen';
+
+interface ProblemScreenProps {
+  title: string;
+  message: string;
+  actionLabel: string;
+  onAction: () => void;
+}
+
+export function ProblemScreen({ title, message, actionLabel, onAction }: ProblemScreenProps) {
+  return (
+    <Screen>
+      <ScreenScrollView>
+        <EmptyState
+          illustration={<RabbitPortrait mood="puzzled" />}
+          title={title}
+          message={message}
+        />
+      </ScreenScrollView>
+      <BottomBar>
+        <Button label={actionLabel} onPress={onAction} style={layout.fill} />
+      </BottomBar>
+    </Screen>
+  );
+}
+
+export function NotFoundScreen({ subject }: { subject: 'page' | 'hunt' | 'egg' | 'hiding spot' }) {
+  return (
+    <ProblemScreen
+      title="Nothing hiding here"
+      message={`We looked everywhere, but couldn’t find that ${subject}.`}
+      actionLabel="Go to your hunts"
+      onAction={goHome}
+    />
+  );
+}

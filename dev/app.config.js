@@ -1,0 +1,16 @@
+const { expo } = require('../app.json');
+
+// Native settings come from the development build, which is made from the root config.
+const { name, slug, scheme, version, orientation, userInterfaceStyle } = expo;
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  orientation,
+  userInterfaceStyle,
+  platforms: [...expo.platforms, 'web'],
+  web: { favicon: '../assets/images/icon/icon.png' },
+  extra: { router: { sitemap: false } },
+};
