@@ -3,9 +3,7 @@ const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-  // The reorderable list needs the real Reanimated module, which expo-router's test helper mocks.
   resolver: 'react-native-worklets/jest/resolver',
-  moduleNameMapper: { '^react-native-reanimated/mock$': 'react-native-reanimated' },
 });
 
 module.exports = {
