@@ -1,0 +1,13 @@
+import { getHuntRoutes } from '../../lib/routes';
+
+export const PASSCODE = '1234';
+
+/** Returns the `app.open` options that show the editor of `hunt`, or `subpath` below it. */
+export function buildEditorScenario(hunt, subpath = '', settings = {}) {
+  return { hunts: [hunt], settings, path: getHuntRoutes(hunt.id).editor + subpath };
+}
+
+/** Returns the `app.open` options that show `hunt` in Play. Build it with a `foundCount`. */
+export function buildPlayScenario(hunt, settings = {}) {
+  return { hunts: [hunt], settings: { activeHuntId: hunt.id, ...settings }, path: '/play' };
+}
