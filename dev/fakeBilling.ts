@@ -11,7 +11,7 @@ export interface FakeBillingOptions {
   delayMs: number;
 }
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   /** Completes the purchase that `buy` left pending. Does nothing when there is none. */
   approvePendingPurchase(): Promise<void>;
   /** Removes ownership without an event, as the stores do; the next Restore finds nothing. */

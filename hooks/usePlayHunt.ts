@@ -12,6 +12,7 @@ export function usePlayHunt() {
     });
     void settings.getState().updateSettings({ activeHuntId: huntId });
     gate.getState().setUnlocked(false);
+    feedback.getState().hideToast();
   }
 
   function confirmReplay(hunt: Hunt) {

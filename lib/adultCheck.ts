@@ -2,7 +2,7 @@ import { pickInteger, type Random } from './random';
 
 export const ADULT_CHECK_HOLD_MS = 3000;
 
-export interface AdultCheckSum {
+interface AdultCheckSum {
   expression: string;
   /** Always three digits, so its length is no hint. */
   answer: string;

@@ -12,7 +12,7 @@ import {
 import { pickItem, type Random } from './random';
 
 /** A Quick hunt before its eggs are added. */
-export interface LocationPlan {
+interface LocationPlan {
   locations: Location[];
   /** Swapped or removed locations, which are chosen again only when no other remains. */
   rejectedLocations: Location[];

@@ -25,7 +25,7 @@ export interface HuntTheme {
   musicId: string;
 }
 
-export interface ResolvedTheme {
+interface ResolvedTheme {
   background: Background;
   /** Null is the "No music" choice. */
   track: Track | null;

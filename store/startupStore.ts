@@ -8,7 +8,7 @@ import { DEFAULT_SETTINGS } from '../lib/settings';
 import { parseHunt, parseSettings } from '../lib/storedValues';
 import type { Services } from '../services/Services';
 
-export interface StartupState {
+interface StartupState {
   loadStatus: 'loading' | 'failed' | 'loaded';
   loadData(): Promise<void>;
 }

@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -15,10 +15,11 @@ interface CluePhotoProps {
   /** Drawn over the photo, and omitted when the photo is missing. */
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
+  onLoad?: ImageProps['onLoad'];
 }
 
 /** Fills its parent with the whole, uncropped photo. */
-export function CluePhoto({ fileName, children, style }: CluePhotoProps) {
+export function CluePhoto({ fileName, children, style, onLoad }: CluePhotoProps) {
   const { uri, markUnreadable } = usePhotoUri(fileName);
   if (uri === null) {
     return (
@@ -38,6 +39,7 @@ export function CluePhoto({ fileName, children, style }: CluePhotoProps) {
         source={{ uri }}
         contentFit="contain"
         cachePolicy="memory"
+        onLoad={onLoad}
         onError={markUnreadable}
         style={layout.fill}
       />

@@ -6,17 +6,16 @@ import { getEggLabel, getPlacementNote } from '../../lib/eggLabels';
 import type { Egg, Hunter } from '../../lib/hunt';
 import { layout, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
 import { EggImage } from '../ui/EggImage';
 
 interface EggAnswerProps {
   egg: Egg;
   hunter?: Hunter;
-  badge?: ReactNode;
+  badges?: ReactNode;
 }
 
-/** The picture, location and PIN of an egg, as cells of a row. Show it only behind the gate. */
-export function EggAnswer({ egg, hunter, badge }: EggAnswerProps) {
+/** The picture and location of an egg, as cells of a row. Show it only behind the gate. */
+export function EggAnswer({ egg, hunter, badges }: EggAnswerProps) {
   const note = getPlacementNote(egg);
   return (
     <>
@@ -26,8 +25,7 @@ export function EggAnswer({ egg, hunter, badge }: EggAnswerProps) {
           <AppText variant="bodyStrong" style={layout.shrink}>
             {getEggLabel(egg)}
           </AppText>
-          {egg.pin !== null && <Badge label={`PIN ${egg.pin}`} tone="highlight" />}
-          {badge}
+          {badges}
         </View>
         {note !== null && (
           <AppText variant="caption" color="textSecondary">

@@ -35,7 +35,16 @@ export const PlacementCard = memo(function PlacementCard({
       style={[layout.row, styles.card]}
     >
       <EggNumber position={egg.position} />
-      <EggAnswer egg={egg} hunter={hunter} badge={isHuntStarted && foundBadge} />
+      <EggAnswer
+        egg={egg}
+        hunter={hunter}
+        badges={
+          <>
+            {egg.pin !== null && <Badge label={`PIN ${egg.pin}`} tone="highlight" />}
+            {isHuntStarted && foundBadge}
+          </>
+        }
+      />
       <CheckMark isChecked={egg.isPlaced} />
     </TouchableCard>
   );

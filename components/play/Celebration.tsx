@@ -34,7 +34,7 @@ interface CelebrationProps {
 
 export function Celebration({ hunt, onExit, onRequestOverride }: CelebrationProps) {
   const { eggs, hunters, completionMessage } = hunt;
-  const title = eggs.length === 1 ? 'You found it!' : 'You found them all!';
+  const title = eggs.length === 1 ? 'You found it!' : 'You found them\u00A0all!';
   const playFanfare = useEffectEvent(useSoundEffect(SOUND_EFFECTS.fanfare));
   const progress = useSharedValue(0);
   const hopStyle = useAnimatedStyle(() => ({

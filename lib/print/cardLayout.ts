@@ -16,7 +16,7 @@ const MIN_UNWRAPPED_FONT_SIZE = 15;
 const MAX_CLUE_LINE_COUNT = 12;
 const PREFERRED_MAX_HINT_HEIGHT = 130;
 
-export interface CardLayout {
+interface CardLayout {
   clueText: string;
   clueFontSize: number;
   hintFontSize: number;
