@@ -10,7 +10,7 @@ import { buildSettings } from '../../test/support/builders';
 const APP_KEY_PREFIX = 'cottontrail:';
 export const HUNT_KEY_PREFIX = `${APP_KEY_PREFIX}hunt:`;
 export const SETTINGS_KEY = `${APP_KEY_PREFIX}settings`;
-const PHOTO_KEY_PREFIX = 'fake-photo:';
+export const PHOTO_KEY_PREFIX = 'fake-photo:';
 
 /** The only `photoUri` that gets a file. Any other is a missing photo. */
 export const SAMPLE_PHOTO_FILE_NAME = 'sample.jpg';
