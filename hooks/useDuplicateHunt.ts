@@ -14,13 +14,13 @@ export function useDuplicateHunt() {
   const openPlannerRoute = useOpenPlannerRoute();
 
   function offerPartialCopy(hunt: Hunt) {
+    const partialHunt = removeCustomEggs(hunt);
+    const copyAction = { label: 'Copy riddles only', onPress: () => void duplicate(partialHunt) };
+    const premiumAction = { label: 'Get Premium', onPress: () => openPlannerRoute(routes.premium) };
     showDialog({
       title: 'Not enough free clues',
       message: `“${hunt.name}” has ${formatCount(hunt.customClues.length, 'clue')} of your own. The free version keeps ${FREE_CUSTOM_CLUE_LIMIT} across all your hunts.`,
-      actions: [
-        { label: 'Copy riddles only', onPress: () => void duplicate(removeCustomEggs(hunt)) },
-        { label: 'Get Premium', onPress: () => openPlannerRoute(routes.premium) },
-      ],
+      actions: partialHunt.eggs.length > 0 ? [copyAction, premiumAction] : [premiumAction],
     });
   }
 

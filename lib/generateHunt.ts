@@ -2,8 +2,8 @@ import type { Hunt } from './hunt';
 import { addRiddleEgg, setHuntOptions } from './huntEdits';
 import type { EditContext } from './huntRules';
 import {
-  CLASSIC_RIDDLES,
   getLocationRiddles,
+  hasClassicRiddle,
   LOCATIONS,
   type AgeRange,
   type Location,
@@ -22,9 +22,7 @@ export const EMPTY_PLAN: LocationPlan = { locations: [], rejectedLocations: [] }
 
 export function getLocationPool(rooms: Room[], isPremium: boolean): Location[] {
   return LOCATIONS.filter((location) =>
-    isPremium
-      ? rooms.includes(location.room)
-      : CLASSIC_RIDDLES.some((riddle) => riddle.locationId === location.id),
+    isPremium ? rooms.includes(location.room) : hasClassicRiddle(location),
   );
 }
 
@@ -64,7 +62,18 @@ function pickFromLeastUsedRoom(plan: LocationPlan, pool: Location[], random: Ran
   );
 }
 
-/** Keeps the locations of `plan` that are in `pool`, then adds or drops some to reach `eggCount`. */
+/** Replaces locations of the most used room until no room with candidates has two fewer. */
+function balanceRooms(plan: LocationPlan, pool: Location[], random: Random): Location[] {
+  const { locations } = plan;
+  const roomCounts = locations.map(({ room }) => countInRoom(locations, room));
+  const maxCount = Math.max(...roomCounts);
+  const replacement = pickFromLeastUsedRoom(plan, getSwapCandidates(plan, pool), random);
+  if (!replacement || maxCount - countInRoom(locations, replacement.room) < 2) return locations;
+  const replaced = locations.with(roomCounts.lastIndexOf(maxCount), replacement);
+  return balanceRooms({ ...plan, locations: replaced }, pool, random);
+}
+
+/** Fits `plan` to `pool` and `eggCount`, and keeps as many of its locations as it can. */
 export function resizePlan(
   plan: LocationPlan,
   pool: Location[],
@@ -77,7 +86,7 @@ export function resizePlan(
     if (!location) break;
     locations.push(location);
   }
-  return { ...plan, locations: alternateRooms(locations) };
+  return { ...plan, locations: alternateRooms(balanceRooms({ ...plan, locations }, pool, random)) };
 }
 
 function replaceLocation(plan: LocationPlan, rejected: Location, replacement?: Location) {
@@ -106,7 +115,7 @@ export function swapLocation(
   return replaceLocation(
     plan,
     location,
-    pickItem(sameRoom, random) ?? pickItem(candidates, random),
+    pickItem(sameRoom, random) ?? pickFromLeastUsedRoom(plan, candidates, random),
   );
 }
 

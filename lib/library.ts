@@ -49,6 +49,10 @@ export function getLocationRiddles(locationId: string): LibraryRiddle[] {
   return RIDDLES.filter((riddle) => riddle.locationId === locationId);
 }
 
+export function hasClassicRiddle(location: Location): boolean {
+  return CLASSIC_RIDDLES.some((riddle) => riddle.locationId === location.id);
+}
+
 export function isRiddleAvailable(riddle: LibraryRiddle, isPremium: boolean): boolean {
   return riddle.free || isPremium;
 }

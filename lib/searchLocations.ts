@@ -1,24 +1,27 @@
 import { LOCATIONS, ROOM_NAMES, type Location, type Room } from './library';
+import { removeInvisibleCharacters } from './text';
 
-/** Drops case, accents, spaces and punctuation. */
+const ACCENT_OR_PUNCTUATION = /[\u0300-\u036F'‘’"“”.,!?-]/g;
+
 function toSearchKey(text: string): string {
-  return text
-    .normalize('NFKD')
+  return removeInvisibleCharacters(text.normalize('NFKD'))
     .toLowerCase()
-    .replace(/[\u0300-\u036F\u200B-\u200F\s'‘’"“”.,!?-]/g, '');
+    .replace(ACCENT_OR_PUNCTUATION, '');
 }
 
 const SEARCH_INDEX = LOCATIONS.map((location) => ({
   location,
-  keys: [location.name, ROOM_NAMES[location.room], ...location.searchTerms].map(toSearchKey),
+  roomKey: toSearchKey(ROOM_NAMES[location.room]),
+  nameKeys: [location.name, ...location.searchTerms].map(toSearchKey),
 }));
 
-/** `room` null searches all rooms. A plural query also matches its singular. */
+/** Matches part of a name or synonym, its plural, or a whole room name. `room` null is any room. */
 export function searchLocations(query: string, room: Room | null): Location[] {
   const queryKey = toSearchKey(query);
+  const isMatch = (key: string) =>
+    key.includes(queryKey) || queryKey === `${key}s` || queryKey === `${key}es`;
   return SEARCH_INDEX.filter(
-    ({ location, keys }) =>
-      (room === null || location.room === room) &&
-      keys.some((key) => key.includes(queryKey) || `${key}s` === queryKey),
+    ({ location, roomKey, nameKeys }) =>
+      (room === null || location.room === room) && (roomKey === queryKey || nameKeys.some(isMatch)),
   ).map(({ location }) => location);
 }

@@ -28,7 +28,7 @@ export function startActiveTimeout(durationMs: number, onTimeout: () => void): (
   const subscription = AppState.addEventListener('change', (state) =>
     state === 'active' ? resumeTimer() : pauseTimer(),
   );
-  resumeTimer();
+  if (AppState.currentState === 'active') resumeTimer();
 
   return () => {
     subscription.remove();

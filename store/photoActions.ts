@@ -57,6 +57,8 @@ export function createPhotoActions(photoStorage: PhotoStorage, hunts: StoreApi<H
           newFiles.push(copiedFileName);
           copiedFileNames.set(fileName, copiedFileName);
         }
+        // Throws if `hunt` was deleted meanwhile, which also deleted the files being copied.
+        getHunt(hunt.id);
         return addHunt((context) => duplicateHunt(hunt, copiedFileNames, context));
       }),
   };

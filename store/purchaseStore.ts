@@ -40,10 +40,13 @@ export function createPurchaseStore(
       // A price request can be superseded; a store sheet or sign-in prompt cannot.
       if (get().operation === 'buy' || get().operation === 'restore') return;
       const requestId = ++latestRequestId;
-      const endSystemPrompt = gate.getState().beginSystemPrompt();
+      const endSystemPrompt =
+        operation === 'loadPrice' ? null : gate.getState().beginSystemPrompt();
       function finishOperation(notice: PurchaseNotice | null) {
-        endSystemPrompt();
-        if (requestId === latestRequestId) set({ operation: null, notice });
+        endSystemPrompt?.();
+        if (requestId !== latestRequestId) return;
+        const isSuperseded = get().notice === 'purchased' && notice !== 'restored';
+        set({ operation: null, notice: isSuperseded ? 'purchased' : notice });
       }
 
       set({ operation, notice: null });
@@ -78,7 +81,10 @@ export function createPurchaseStore(
 
       restorePremium: () =>
         runOperation('restore', async () => {
-          const premium = (await billing.restore()) === 'found';
+          const wasPremium = isPremium();
+          const isFound = (await billing.restore()) === 'found';
+          // A purchase that completed during the request is newer than its answer.
+          const premium = isFound || (!wasPremium && isPremium());
           await updateSettings({ premium, lastRestoreAt: new Date().toISOString() });
           return premium ? 'restored' : 'notFound';
         }),

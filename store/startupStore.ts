@@ -20,8 +20,12 @@ export function createStartupStore(
 ) {
   function deleteUnreferencedPhotos(loadedHunts: Hunt[]) {
     const referencedFiles = new Set(loadedHunts.flatMap(getPhotoFileNames));
-    for (const fileName of photoStorage.listPhotos()) {
-      if (!referencedFiles.has(fileName)) photoStorage.deletePhoto(fileName);
+    try {
+      for (const fileName of photoStorage.listPhotos()) {
+        if (!referencedFiles.has(fileName)) photoStorage.deletePhoto(fileName);
+      }
+    } catch {
+      // The hunts have loaded, and the next launch repeats the cleanup.
     }
   }
 

@@ -27,6 +27,7 @@ export function ClueEditorScreen({ hunt, egg }: EggScreenProps) {
   const showDialog = useFeedbackStore((state) => state.showDialog);
   const [isSwitchingRiddle, setIsSwitchingRiddle] = useState(false);
   const [selectedRiddle, setSelectedRiddle] = useState<LibraryRiddle | null>(null);
+  const selectedRiddleId = selectedRiddle?.id ?? egg.libraryRiddleId;
   const { control, handleSubmit, setValue } = useClueForm(egg.clueType, toClueDraft(egg));
   const allowLeaving = useUnsavedChangesGuard(useHasClueChanges(control, toClueDraft(egg)));
 
@@ -52,10 +53,11 @@ export function ClueEditorScreen({ hunt, egg }: EggScreenProps) {
   });
 
   function selectRiddle(riddle: LibraryRiddle) {
+    setIsSwitchingRiddle(false);
+    if (riddle.id === selectedRiddleId) return;
     setSelectedRiddle(riddle);
     setValue('text', riddle.text);
     setValue('hint', riddle.hint, { shouldValidate: true });
-    setIsSwitchingRiddle(false);
   }
 
   function confirmDeletion() {
@@ -73,7 +75,7 @@ export function ClueEditorScreen({ hunt, egg }: EggScreenProps) {
   const riddleSheet = isSwitchingRiddle && egg.locationId !== null && (
     <RiddleSwitchSheet
       locationId={egg.locationId}
-      selectedRiddleId={selectedRiddle?.id ?? egg.libraryRiddleId}
+      selectedRiddleId={selectedRiddleId}
       onSelect={selectRiddle}
       onClose={() => setIsSwitchingRiddle(false)}
     />

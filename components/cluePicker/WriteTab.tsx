@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback } from 'react';
 
 import { useStores } from '../../hooks/AppProvider';
@@ -21,10 +21,9 @@ export function WriteTab({ hunt }: HuntScreenProps) {
   const form = useClueForm('customText', hunt.clueDraft ?? EMPTY_CLUE_DRAFT);
   const { control, getValues, handleSubmit, reset } = form;
   const clearForm = () => reset(EMPTY_CLUE_DRAFT);
-  const allowLeaving = useUnsavedChangesGuard(
-    useHasClueChanges(control, EMPTY_CLUE_DRAFT),
-    clearForm,
-  );
+  const hasChanges = useHasClueChanges(control, EMPTY_CLUE_DRAFT);
+  // On another tab the draft is stored, so leaving from there loses nothing.
+  const allowLeaving = useUnsavedChangesGuard(useIsFocused() && hasChanges, clearForm);
 
   // The Photo tab can open system settings, where a permission change may terminate the app.
   const storeDraft = useCallback(() => {

@@ -8,6 +8,7 @@ import { EmptyHunt } from './EmptyHunt';
 import { HuntOverview } from './HuntOverview';
 import { PasscodeSuggestion } from './PasscodeSuggestion';
 import { useEditHunt } from '../../hooks/useEditHunt';
+import { DROP_ANIMATION_MS, useReorderHandlers } from '../../hooks/useReorderHandlers';
 import type { Hunt } from '../../lib/hunt';
 import { moveEgg } from '../../lib/huntEdits';
 import { layout, spacing } from '../../theme';
@@ -28,16 +29,19 @@ export function EggList({ hunt }: { hunt: Hunt }) {
     },
     [editHunt],
   );
+  const { keyRevision, onDragEnd, onReorder } = useReorderHandlers(handleMove);
 
   return (
     <ReorderableList
       testID="egg-list"
       data={hunt.eggs}
-      keyExtractor={(egg) => egg.id}
+      keyExtractor={(egg) => `${egg.id}:${keyRevision}`}
       renderItem={({ item }) => (
         <EggCard egg={item} isLast={item.position === eggCount} onMove={handleMove} />
       )}
-      onReorder={({ from, to }) => handleMove(from, to)}
+      onDragEnd={onDragEnd}
+      onReorder={onReorder}
+      animationDuration={DROP_ANIMATION_MS}
       panGesture={panGesture}
       cellAnimations={CELL_ANIMATIONS}
       shouldUpdateActiveItem

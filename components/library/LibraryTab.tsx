@@ -8,7 +8,7 @@ import { RoomFilter } from './RoomFilter';
 import { SearchField } from './SearchField';
 import { useIsPremium } from '../../hooks/useStoreState';
 import { useGridLayout } from '../../hooks/useWindowLayout';
-import { isLocationLocked, ROOM_NAMES, type Room } from '../../lib/library';
+import { hasClassicRiddle, isLocationLocked, ROOM_NAMES, type Room } from '../../lib/library';
 import { toLocationRows, type LocationRow } from '../../lib/locationRows';
 import { searchLocations } from '../../lib/searchLocations';
 import { spacing } from '../../theme';
@@ -25,6 +25,8 @@ export function LibraryTab({ hunt }: HuntScreenProps) {
   const { columnCount, tileWidth } = useGridLayout(MIN_TILE_WIDTH, spacing.md);
   const [query, setQuery] = useState('');
   const [room, setRoom] = useState<Room | null>(null);
+  const matches = searchLocations(query, room);
+  const isClassicShown = query === '' || matches.some(hasClassicRiddle);
   const usedLocationIds = new Set(hunt.eggs.map((egg) => egg.locationId));
 
   function renderRow({ headingRoom, locations }: LocationRow) {
@@ -54,7 +56,7 @@ export function LibraryTab({ hunt }: HuntScreenProps) {
 
   return (
     <FlatList
-      data={toLocationRows(searchLocations(query, room), columnCount)}
+      data={toLocationRows(matches, columnCount)}
       renderItem={({ item }) => renderRow(item)}
       initialNumToRender={3}
       maxToRenderPerBatch={2}
@@ -64,7 +66,7 @@ export function LibraryTab({ hunt }: HuntScreenProps) {
       ListHeaderComponent={
         <View style={styles.header}>
           <SearchField query={query} onChange={setQuery} />
-          {query === '' && <ClassicCard hunt={hunt} />}
+          {isClassicShown && <ClassicCard hunt={hunt} />}
           <RoomFilter selectedRoom={room} onSelect={setRoom} />
         </View>
       }

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { PlayIconButton } from './PlayButton';
+import { PlayCard } from './PlayCard';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { layout, spacing } from '../../theme';
 import { CluePhoto } from '../hunt/CluePhoto';
-import { PlayIconButton } from './PlayButton';
-import { PlayCard } from './PlayCard';
 
 const CARD_PADDING = 10;
 const PORTRAIT_ASPECT_RATIO = 3 / 4;
