@@ -40,16 +40,18 @@ export function useMusic(track: Track | null, volume = 1): void {
   }, [soundRef, source, isSoundOn, isFocused, isInBackground]);
 }
 
-/** Loads `source` and returns a function that plays it when sound is on. */
+/** Loads `source` and returns a function that plays it, in the foreground with sound on. */
 export function useSoundEffect(source: number): () => void {
   const soundRef = useSoundRef(source, false);
   const isSoundOn = useSettingsStore((state) => state.settings.soundOn);
+  const isInBackground = useIsInBackground();
+  const canPlay = isSoundOn && !isInBackground;
 
   useEffect(() => {
-    if (!isSoundOn) soundRef.current?.pause();
-  }, [soundRef, isSoundOn]);
+    if (!canPlay) soundRef.current?.pause();
+  }, [soundRef, canPlay]);
 
   return () => {
-    if (isSoundOn) soundRef.current?.playFromStart();
+    if (canPlay) soundRef.current?.playFromStart();
   };
 }

@@ -35,36 +35,56 @@ export function createHuntsStore(
   writeQueue: StoreApi<WriteQueueState>,
   settings: StoreApi<SettingsState>,
 ) {
+  /** For each hunt with an unsaved change, the most custom clues that its stored value can hold. */
+  const unsavedClueCounts = new Map<string, number>();
+
   return createStore<HuntsState>((set, get) => {
-    function createEditContext(): EditContext {
+    /** A slot freed in another hunt counts as used until that is saved: a restart would undo it. */
+    function countUsedSlots(editedHuntId?: string): number {
+      const { hunts } = get();
+      let slotCount = countCustomClues([...hunts.values()]);
+      for (const [huntId, storedCount] of unsavedClueCounts) {
+        const currentCount = hunts.get(huntId)?.customClues.length ?? 0;
+        if (huntId !== editedHuntId) slotCount += Math.max(0, storedCount - currentCount);
+      }
+      return slotCount;
+    }
+
+    function createEditContext(editedHuntId?: string): EditContext {
       return {
         now: new Date().toISOString(),
         createId: randomUUID,
         isPremium: settings.getState().settings.premium,
-        customClueCount: countCustomClues([...get().hunts.values()]),
+        customClueCount: countUsedSlots(editedHuntId),
       };
     }
 
-    /** Deletes photo files only after the record that referenced them has been replaced. */
-    async function writeRecord(
-      huntId: string,
-      write: () => Promise<void>,
-      obsoleteFiles: string[],
-    ) {
-      const isSaved = await writeQueue.getState().enqueueWrite(`hunt:${huntId}`, write);
-      if (isSaved) obsoleteFiles.forEach((fileName) => photoStorage.deletePhoto(fileName));
-      return isSaved;
+    async function writeHunt(huntId: string, hunt: Hunt | undefined) {
+      await (hunt
+        ? huntStore.writeHunt(huntId, serializeValue(hunt))
+        : huntStore.deleteHunt(huntId));
+      if (get().hunts.get(huntId) === hunt) unsavedClueCounts.delete(huntId);
     }
 
-    function commitHunt(hunt: Hunt, previousFiles: string[]): HuntChange {
-      set({ hunts: new Map(get().hunts).set(hunt.id, hunt) });
-      const currentFiles = new Set(getPhotoFileNames(hunt));
-      const saveResult = writeRecord(
-        hunt.id,
-        () => huntStore.writeHunt(hunt.id, serializeValue(hunt)),
-        previousFiles.filter((fileName) => !currentFiles.has(fileName)),
-      );
-      return { hunt, saveResult };
+    /** Updates the state, then the stored value, then the photo files. No `hunt` is a deletion. */
+    async function commitHunt(huntId: string, hunt: Hunt | undefined): Promise<boolean> {
+      const hunts = new Map(get().hunts);
+      const previousHunt = hunts.get(huntId);
+      const previousCount = previousHunt?.customClues.length ?? 0;
+      unsavedClueCounts.set(huntId, Math.max(unsavedClueCounts.get(huntId) ?? 0, previousCount));
+      if (hunt) hunts.set(huntId, hunt);
+      else hunts.delete(huntId);
+      set({ hunts });
+
+      const { enqueueWrite } = writeQueue.getState();
+      const isSaved = await enqueueWrite(`hunt:${huntId}`, () => writeHunt(huntId, hunt));
+      if (isSaved && previousHunt) {
+        const keptFiles = new Set(hunt && getPhotoFileNames(hunt));
+        for (const fileName of getPhotoFileNames(previousHunt)) {
+          if (!keptFiles.has(fileName)) photoStorage.deletePhoto(fileName);
+        }
+      }
+      return isSaved;
     }
 
     return {
@@ -77,22 +97,18 @@ export function createHuntsStore(
         return hunt;
       },
 
-      addHunt: (create) => commitHunt(create(createEditContext()), []),
+      addHunt(create) {
+        const hunt = create(createEditContext());
+        return { hunt, saveResult: commitHunt(hunt.id, hunt) };
+      },
 
       editHunt(huntId, edit) {
-        const hunt = get().getHunt(huntId);
-        const context = createEditContext();
-        const editedHunt = { ...edit(hunt, context), updatedAt: context.now };
-        return commitHunt(editedHunt, getPhotoFileNames(hunt));
+        const context = createEditContext(huntId);
+        const hunt = { ...edit(get().getHunt(huntId), context), updatedAt: context.now };
+        return { hunt, saveResult: commitHunt(huntId, hunt) };
       },
 
-      deleteHunt(huntId) {
-        const photoFiles = getPhotoFileNames(get().getHunt(huntId));
-        const hunts = new Map(get().hunts);
-        hunts.delete(huntId);
-        set({ hunts });
-        return writeRecord(huntId, () => huntStore.deleteHunt(huntId), photoFiles);
-      },
+      deleteHunt: (huntId) => commitHunt(huntId, undefined),
     };
   });
 }

@@ -18,11 +18,12 @@ interface HintBoxProps {
 export function HintBox({ text, locationId }: HintBoxProps) {
   const { isCompact } = useWindowLayout();
   const location = findLocation(locationId);
-  useAnnouncement(text);
+  const pictureLabel = location && `Picture hint: ${location.name}`;
+  useAnnouncement(text ?? pictureLabel);
   return (
     <View style={[layout.row, styles.box]}>
       {location ? (
-        <View accessible role="img" aria-label={`Picture hint: ${location.name}`}>
+        <View accessible role="img" aria-label={pictureLabel}>
           <Thumbnail source={LOCATION_IMAGES[location.id]} size={isCompact ? 76 : 104} />
         </View>
       ) : (
