@@ -10,14 +10,20 @@ import {
 } from './sampleData';
 import { buildHunt, buildRiddleEggs } from '../../test/support/builders';
 
-const scenario = {
-  hunts: [
-    buildSampleHunt({ foundCount: 2 }),
-    buildHunt({ name: 'Grandma’s house', eggs: buildRiddleEggs(8), backgroundId: 'living-room' }),
-    buildHunt({ name: 'Garden', eggs: buildRiddleEggs(5), foundCount: 5 }),
-    buildHunt({ name: 'Cousins' }),
-  ],
-};
+const DAY_MS = 86_400_000;
+
+/** Home sorts by `updatedAt`, which is the same for every built hunt. */
+function buildHomeScenario(hunts) {
+  const getUpdatedAt = (index) => new Date(Date.now() - index * DAY_MS).toISOString();
+  return { hunts: hunts.map((hunt, index) => ({ ...hunt, updatedAt: getUpdatedAt(index) })) };
+}
+
+const scenario = buildHomeScenario([
+  buildSampleHunt({ foundCount: 2 }),
+  buildHunt({ name: 'Grandma’s house', eggs: buildRiddleEggs(8), backgroundId: 'living-room' }),
+  buildHunt({ name: 'Garden', eggs: buildRiddleEggs(5), foundCount: 5 }),
+  buildHunt({ name: 'Cousins' }),
+]);
 const longWordScenario = { hunts: [buildHunt({ name: LONG_WORD_NAME, eggs: [RIDDLE_EGG] })] };
 const SAMPLE_MENU = 'More actions for Easter morning';
 
@@ -29,20 +35,18 @@ export const homeStates = {
   'home-empty': { expectedText: 'No hunts yet' },
   'home-hunts': { scenario, expectedText: 'Your hunts' },
   'home-extreme-names': {
-    scenario: {
-      hunts: [LONG_NAME, LONG_WORD_NAME, EMOJI_NAME, RIGHT_TO_LEFT_NAME].map((name) =>
+    scenario: buildHomeScenario(
+      [LONG_NAME, LONG_WORD_NAME, EMOJI_NAME, RIGHT_TO_LEFT_NAME].map((name) =>
         buildHunt({ name, eggs: [RIDDLE_EGG] }),
       ),
-    },
+    ),
     expectedText: 'Your hunts',
   },
   'home-extreme-in-progress': {
-    scenario: {
-      hunts: [
-        buildLargeHunt({ name: LONG_WORD_NAME, foundCount: 41 }),
-        buildExtremeHunt({ foundCount: 1 }),
-      ],
-    },
+    scenario: buildHomeScenario([
+      buildLargeHunt({ name: LONG_WORD_NAME, foundCount: 41 }),
+      buildExtremeHunt({ foundCount: 1 }),
+    ]),
     expectedText: 'Your hunts',
   },
   'home-new-hunt': { taps: ['New hunt'], expectedText: 'Name your hunt' },

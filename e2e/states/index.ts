@@ -42,9 +42,14 @@ const ANIMATION_DURATION_MS = 350;
 
 async function waitForRendering(page) {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
-  await page.waitForFunction(
-    () => document.fonts.status === 'loaded' && [...document.images].every((img) => img.complete),
-  );
+  await page.waitForFunction(() => {
+    // Images load lazily, so one outside the viewport may never complete.
+    const isPending = (image) => {
+      const { top, bottom } = image.getBoundingClientRect();
+      return !image.complete && bottom > 0 && top < window.innerHeight;
+    };
+    return document.fonts.status === 'loaded' && ![...document.images].some(isPending);
+  });
 }
 
 export async function showState(app, state) {

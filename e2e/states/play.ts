@@ -7,6 +7,7 @@ import {
   MISSING_PHOTO_EGG,
   PHOTO_EGG,
   RIDDLE_EGG,
+  TEXT_EGG,
   TWO_HUNTERS,
 } from './sampleData';
 import { BACKGROUNDS } from '../../lib/themes';
@@ -34,15 +35,15 @@ function buildFoundState(scenario, expectedText) {
   return { scenario, isTransient: true, taps: ['Found it!'], act, expectedText };
 }
 
-function buildOverrideState(hunt, { showsAnswer = false } = {}) {
+function buildOverrideState(hunt, expectedAnswer = null) {
   return {
     scenario: buildPlayScenario(hunt, { passcode: PASSCODE }),
     taps: ['Grown-up help'],
     async act(app) {
       await app.enterCode(PASSCODE);
-      if (showsAnswer) await app.tap(/^Show where/);
+      if (expectedAnswer) await app.tap(/^Show where/);
     },
-    expectedText: showsAnswer ? /^PIN \d+$/ : 'Grown-up help',
+    expectedText: expectedAnswer ?? 'Grown-up help',
   };
 }
 
@@ -124,12 +125,14 @@ export const playStates = {
   'play-found-last': buildFoundState(buildSampleScenario(5), 'That’s the last one!'),
 
   'play-override': buildOverrideState(buildSampleHunt({ foundCount: 2 })),
-  'play-override-answer': buildOverrideState(buildSampleHunt({ foundCount: 2 }), {
-    showsAnswer: true,
-  }),
-  'play-override-long-answer': buildOverrideState(buildExtremeHunt({ foundCount: 0 }), {
-    showsAnswer: true,
-  }),
+  'play-override-answer': buildOverrideState(
+    buildSampleHunt({ foundCount: 2 }),
+    TEXT_EGG.answerNote,
+  ),
+  'play-override-long-answer': buildOverrideState(
+    buildExtremeHunt({ foundCount: 0 }),
+    EXTREME_EGGS['long-text'].answerNote,
+  ),
   'play-override-finished': buildOverrideState(buildSampleHunt({ foundCount: 6 })),
 
   celebration: { scenario: buildSampleScenario(6), expectedText: 'You found them all!' },

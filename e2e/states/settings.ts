@@ -18,7 +18,7 @@ function buildUnlockedState(names, expectedText) {
 
 function buildSetupState(digits, expectedText) {
   const act = (app) => app.enterCode(digits);
-  return { scenario, isTransient: true, taps: [/^Set passcode/], act, expectedText };
+  return { isTransient: true, taps: ['Settings', /^Set passcode/], act, expectedText };
 }
 
 function buildRestoreState(query, expectedText) {

@@ -92,7 +92,9 @@ export async function failPhotoReads(page) {
 
 export async function failPhotoEncoding(page) {
   await page.evaluate(() => {
-    HTMLCanvasElement.prototype.getContext = () => null;
+    HTMLCanvasElement.prototype.toBlob = () => {
+      throw new Error('JPEG encoding failed.');
+    };
   });
 }
 
