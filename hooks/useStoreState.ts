@@ -7,6 +7,7 @@ import type { GateState } from '../store/gateStore';
 import type { HuntsState } from '../store/huntsStore';
 import type { PurchaseState } from '../store/purchaseStore';
 import type { SettingsState } from '../store/settingsStore';
+import type { WriteQueueState } from '../store/writeQueueStore';
 
 export function useHuntsStore<Value>(selector: (state: HuntsState) => Value): Value {
   return useStore(useStores().hunts, selector);
@@ -26,6 +27,10 @@ export function usePurchaseStore<Value>(selector: (state: PurchaseState) => Valu
 
 export function useFeedbackStore<Value>(selector: (state: FeedbackState) => Value): Value {
   return useStore(useStores().feedback, selector);
+}
+
+export function useWriteQueueStore<Value>(selector: (state: WriteQueueState) => Value): Value {
+  return useStore(useStores().writeQueue, selector);
 }
 
 export function useIsPremium(): boolean {

@@ -1,6 +1,7 @@
 import { createFeedbackStore } from './feedbackStore';
 import { createGateStore } from './gateStore';
 import { createHuntsStore } from './huntsStore';
+import { createHuntWriter } from './huntWriter';
 import { createPhotoActions } from './photoActions';
 import { createPurchaseStore } from './purchaseStore';
 import { createSettingsStore } from './settingsStore';
@@ -11,7 +12,7 @@ import type { Services } from '../services/Services';
 export function createStores(services: Services) {
   const writeQueue = createWriteQueueStore();
   const settings = createSettingsStore(services.huntStore, writeQueue);
-  const hunts = createHuntsStore(services, writeQueue, settings);
+  const hunts = createHuntsStore(createHuntWriter(services, writeQueue), settings);
   const gate = createGateStore(settings);
   return {
     writeQueue,

@@ -1,13 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { HuntWriter } from './huntWriter';
 import type { SettingsState } from './settingsStore';
-import type { WriteQueueState } from './writeQueueStore';
 import type { Hunt } from '../lib/hunt';
-import { getPhotoFileNames } from '../lib/huntEdits';
 import { countCustomClues, type EditContext } from '../lib/huntRules';
-import { serializeValue, type ParseFailure } from '../lib/storedValues';
-import type { Services } from '../services/Services';
+import type { ParseFailure } from '../lib/storedValues';
 
 export type HuntEdit = (hunt: Hunt, context: EditContext) => Hunt;
 
@@ -30,61 +28,27 @@ export interface HuntsState {
   deleteHunt(huntId: string): Promise<boolean>;
 }
 
-export function createHuntsStore(
-  { huntStore, photoStorage }: Services,
-  writeQueue: StoreApi<WriteQueueState>,
-  settings: StoreApi<SettingsState>,
-) {
-  /** For each hunt with an unsaved change, the most custom clues that its stored value can hold. */
-  const unsavedClueCounts = new Map<string, number>();
-
+export function createHuntsStore(huntWriter: HuntWriter, settings: StoreApi<SettingsState>) {
   return createStore<HuntsState>((set, get) => {
-    /** A slot freed in another hunt counts as used until that is saved: a restart would undo it. */
-    function countUsedSlots(editedHuntId?: string): number {
-      const { hunts } = get();
-      let slotCount = countCustomClues([...hunts.values()]);
-      for (const [huntId, storedCount] of unsavedClueCounts) {
-        const currentCount = hunts.get(huntId)?.customClues.length ?? 0;
-        if (huntId !== editedHuntId) slotCount += Math.max(0, storedCount - currentCount);
-      }
-      return slotCount;
-    }
-
     function createEditContext(editedHuntId?: string): EditContext {
       return {
         now: new Date().toISOString(),
         createId: randomUUID,
         isPremium: settings.getState().settings.premium,
-        customClueCount: countUsedSlots(editedHuntId),
+        customClueCount:
+          countCustomClues([...get().hunts.values()]) +
+          huntWriter.countUnsavedClueDeletions(editedHuntId),
       };
     }
 
-    async function writeHunt(huntId: string, hunt: Hunt | undefined) {
-      await (hunt
-        ? huntStore.writeHunt(huntId, serializeValue(hunt))
-        : huntStore.deleteHunt(huntId));
-      if (get().hunts.get(huntId) === hunt) unsavedClueCounts.delete(huntId);
-    }
-
-    /** Updates the state, then the stored value, then the photo files. No `hunt` is a deletion. */
-    async function commitHunt(huntId: string, hunt: Hunt | undefined): Promise<boolean> {
+    /** An undefined `hunt` is a deletion. */
+    function commitHunt(huntId: string, hunt: Hunt | undefined): Promise<boolean> {
       const hunts = new Map(get().hunts);
-      const previousHunt = hunts.get(huntId);
-      const previousCount = previousHunt?.customClues.length ?? 0;
-      unsavedClueCounts.set(huntId, Math.max(unsavedClueCounts.get(huntId) ?? 0, previousCount));
+      const saveResult = huntWriter.saveChange(huntId, hunts.get(huntId), hunt);
       if (hunt) hunts.set(huntId, hunt);
       else hunts.delete(huntId);
       set({ hunts });
-
-      const { enqueueWrite } = writeQueue.getState();
-      const isSaved = await enqueueWrite(`hunt:${huntId}`, () => writeHunt(huntId, hunt));
-      if (isSaved && previousHunt) {
-        const keptFiles = new Set(hunt && getPhotoFileNames(hunt));
-        for (const fileName of getPhotoFileNames(previousHunt)) {
-          if (!keptFiles.has(fileName)) photoStorage.deletePhoto(fileName);
-        }
-      }
-      return isSaved;
+      return saveResult;
     }
 
     return {

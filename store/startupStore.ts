@@ -48,15 +48,19 @@ export function createStartupStore(
     if (isCleanLoad) deleteUnreferencedPhotos(loadedHunts);
   }
 
-  return createStore<StartupState>((set, get) => ({
+  // A second load would replace changes that are not saved yet, so only a failure allows one.
+  let hasStartedLoading = false;
+
+  return createStore<StartupState>((set) => ({
     loadStatus: 'loading',
     async loadData() {
-      // A second load would replace changes that are not saved yet.
-      if (get().loadStatus === 'loaded') return;
+      if (hasStartedLoading) return;
+      hasStartedLoading = true;
       try {
         await populateStores();
         set({ loadStatus: 'loaded' });
       } catch {
+        hasStartedLoading = false;
         set({ loadStatus: 'failed' });
       }
     },

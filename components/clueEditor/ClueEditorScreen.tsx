@@ -28,7 +28,7 @@ export function ClueEditorScreen({ hunt, egg }: EggScreenProps) {
   const [isSwitchingRiddle, setIsSwitchingRiddle] = useState(false);
   const [selectedRiddle, setSelectedRiddle] = useState<LibraryRiddle | null>(null);
   const selectedRiddleId = selectedRiddle?.id ?? egg.libraryRiddleId;
-  const { control, handleSubmit, setValue } = useClueForm(egg.clueType, toClueDraft(egg));
+  const { control, handleSubmit, reset, setValue } = useClueForm(egg.clueType, toClueDraft(egg));
   const allowLeaving = useUnsavedChangesGuard(useHasClueChanges(control, toClueDraft(egg)));
 
   function saveFields(fields: ClueFields): boolean {
@@ -49,7 +49,9 @@ export function ClueEditorScreen({ hunt, egg }: EggScreenProps) {
 
   // The camera can open system settings, where a permission change may terminate the app.
   const saveAndRetake = handleSubmit((fields) => {
-    if (saveFields(fields)) router.push(getHuntRoutes(hunt.id).getRetakeRoute(egg.id));
+    if (!saveFields(fields)) return;
+    reset(toClueDraft({ ...egg, ...fields }));
+    router.push(getHuntRoutes(hunt.id).getRetakeRoute(egg.id));
   });
 
   function selectRiddle(riddle: LibraryRiddle) {

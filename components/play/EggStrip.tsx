@@ -22,6 +22,7 @@ export function EggStrip({ hunt, shownEgg }: EggStripProps) {
   const shownIndex = shownEgg.position - 1;
 
   useEffect(() => {
+    if (stripWidth === 0) return;
     const offset = Math.max(0, (shownIndex + 0.5) * TILE_SIZE - stripWidth / 2);
     listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
   }, [shownIndex, stripWidth, isMotionReduced]);

@@ -11,13 +11,15 @@ export interface NoticeProps {
   detail?: string;
   tone: Tone;
   icon: IconName;
+  /** Skips the announcement, for a notice that several mounted screens show. */
+  isSilent?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
 /** An inline result or warning, which is also announced. */
-export function Notice({ message, detail, tone, icon, action }: NoticeProps) {
+export function Notice({ message, detail, tone, icon, isSilent, action }: NoticeProps) {
   const { surface, text } = tones[tone];
-  useAnnouncement(message);
+  useAnnouncement(isSilent ? null : message);
   return (
     <View style={[layout.row, styles.notice, { backgroundColor: colors[surface] }]}>
       <Icon name={icon} color={text} />

@@ -1,19 +1,22 @@
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Notice } from './Notice';
-import { useStores } from '../../hooks/AppProvider';
+import { useWriteQueueStore } from '../../hooks/useStoreState';
 import { layout, spacing } from '../../theme';
 
+export const SAVE_FAILURE_MESSAGE = 'Your latest changes aren’t saved yet';
+
 export function SaveFailureNotice() {
-  const { hasFailedWrite, retryWrites } = useStore(useStores().writeQueue);
+  const hasFailedWrite = useWriteQueueStore((state) => state.hasFailedWrite);
+  const retryWrites = useWriteQueueStore((state) => state.retryWrites);
   if (!hasFailedWrite) return null;
   return (
     <View style={[layout.content, styles.container]}>
       <Notice
         tone="danger"
         icon="alert-circle"
-        message="Your latest changes aren’t saved yet"
+        message={SAVE_FAILURE_MESSAGE}
+        isSilent
         detail="The phone may be out of space."
         action={{ label: 'Try again', onPress: () => void retryWrites() }}
       />
