@@ -121,7 +121,7 @@ describe('in a Play started from the unlocked editor', () => {
     expect(queryGate()).toBeOnTheScreen();
   });
 
-  test('the passcode for a closed gate is not applied to an earlier request', async () => {
+  test('a cancelled Back is not carried out when a later gate is passed', async () => {
     await tap('Back');
     await tap('Close');
     await tap('Grown-up help');

@@ -97,7 +97,7 @@ describe('after a read error', () => {
     delayReads();
     await tap('Try again');
     await advanceTime(3000);
-    if (screen.queryByRole('button', { name: 'Try again' })) await tap('Try again');
+    await tap('Try again');
     await advanceTime(2000);
     await tap('Play Garden');
     await advanceTime(READ_DELAY_MS);
