@@ -1,7 +1,7 @@
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 
 import { AppFrame } from '../components/shell/AppFrame';
-import { ProblemScreen } from '../components/shell/ProblemScreen';
+import { RenderErrorScreen } from '../components/shell/RenderErrorScreen';
 import { StartupBoundary } from '../components/shell/StartupBoundary';
 import { usePurchaseSubscription } from '../hooks/usePurchaseSubscription';
 import { useActiveHuntId, useGateStore, useSettingsStore } from '../hooks/useStoreState';
@@ -43,12 +43,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
   return (
     <AppFrame>
       <StartupBoundary>
-        <ProblemScreen
-          title="Something went wrong"
-          message="Your saved hunts are safe."
-          actionLabel="Try again"
-          onAction={() => void retry()}
-        />
+        <RenderErrorScreen onRetry={() => void retry()} />
       </StartupBoundary>
     </AppFrame>
   );

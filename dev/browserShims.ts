@@ -43,10 +43,10 @@ function ignorePlaybackRejections() {
   };
 }
 
-/** Fields draw their own focus border, as they do on a phone. */
-function removeInputOutlines() {
+/** As on a phone, fields draw their own focus border and text can shrink below its longest word. */
+function addNativeLayoutStyles() {
   const style = document.createElement('style');
-  style.textContent = 'input, textarea { outline: none; }';
+  style.textContent = 'input, textarea { outline: none; } :where([dir="auto"]) { min-width: 0; }';
   document.head.append(style);
 }
 
@@ -56,5 +56,5 @@ export function installBrowserShims(): void {
   mapEscapeToHardwareBack();
   preventScrollAfterLongPress();
   ignorePlaybackRejections();
-  removeInputOutlines();
+  addNativeLayoutStyles();
 }

@@ -11,7 +11,8 @@ export function useCameraPermission() {
   const beginSystemPrompt = useGateStore((state) => state.beginSystemPrompt);
 
   const requestPermission = useCallback(() => {
-    void showPrompt().finally(beginSystemPrompt());
+    const endSystemPrompt = beginSystemPrompt();
+    void showPrompt().finally(endSystemPrompt);
   }, [beginSystemPrompt, showPrompt]);
 
   useFocusEffect(

@@ -1,5 +1,5 @@
 import { useStores } from './AppProvider';
-import { useOpenPlannerRoute } from './usePlannerNavigation';
+import { useOpenPlannerRoute } from './useOpenPlannerRoute';
 import { removeCustomEggs } from '../lib/duplicateHunt';
 import type { Hunt } from '../lib/hunt';
 import { HuntRuleError } from '../lib/huntRules';
@@ -15,7 +15,10 @@ export function useDuplicateHunt() {
 
   function offerPartialCopy(hunt: Hunt) {
     const partialHunt = removeCustomEggs(hunt);
-    const copyAction = { label: 'Copy riddles only', onPress: () => void duplicate(partialHunt) };
+    const copyAction = {
+      label: 'Copy riddles only',
+      onPress: () => void duplicateHunt(partialHunt),
+    };
     const premiumAction = { label: 'Get Premium', onPress: () => openPlannerRoute(routes.premium) };
     showDialog({
       title: 'Not enough free clues',
@@ -24,16 +27,16 @@ export function useDuplicateHunt() {
     });
   }
 
-  async function duplicate(hunt: Hunt) {
+  async function duplicateHunt(hunt: Hunt) {
     try {
       const { hunt: copy } = await photoActions.copyHunt(hunt);
       showToast(`Added “${copy.name}” to your hunts`);
     } catch (error) {
       if (error instanceof HuntRuleError) offerPartialCopy(hunt);
       else if (error instanceof StorageFullError) showToast('Not enough space');
-      else showToast('The photos couldn’t be copied. Try again.');
+      else showToast('The hunt couldn’t be copied. Try again.');
     }
   }
 
-  return duplicate;
+  return duplicateHunt;
 }

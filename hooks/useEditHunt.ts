@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import { useStores } from './AppProvider';
-import { openPremium } from './usePlannerNavigation';
+import { openPremium } from './navigation';
 import { HuntRuleError } from '../lib/huntRules';
 import { MAX_EGG_COUNT } from '../lib/limits';
 import type { HuntEdit } from '../store/huntsStore';

@@ -2,6 +2,8 @@ import type { Egg } from './hunt';
 import { findLocation } from './library';
 import { normalizeSingleLineText } from './text';
 
+export const PHOTO_MISSING_MESSAGE = 'Photo missing – retake in editor';
+
 /** The label can reveal the answer, so only planners see it. */
 export function getEggLabel(egg: Egg): string {
   const customLabel = egg.clueType === 'customPhoto' ? 'Photo clue' : 'Your clue';

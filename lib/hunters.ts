@@ -24,7 +24,7 @@ export function getUnusedColor(hunters: Hunter[]): EggColor {
 
 /**
  * Replaces the hunter at `hunterIndex`, or appends one at `hunters.length`. Colours stay unique:
- * another hunter with the same colour receives the one that `hunterIndex` gave up.
+ * another hunter with the same colour receives the previous colour of `hunterIndex`.
  */
 export function setHunter(hunters: Hunter[], hunterIndex: number, hunter: Hunter): Hunter[] {
   const releasedColor = hunters[hunterIndex]?.color ?? getUnusedColor(hunters);

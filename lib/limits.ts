@@ -12,5 +12,5 @@ export const MAX_HUNTER_COUNT = 6;
 export const MAX_EGG_COUNT = 500;
 
 export const PASSCODE_LENGTH = 4;
-export const PASSCODE_PATTERN = /^\d{4}$/;
+export const PASSCODE_PATTERN = new RegExp(`^\\d{${PASSCODE_LENGTH}}$`);
 export const PIN_PATTERN = /^\d{4,6}$/;

@@ -42,3 +42,8 @@ export function formatCount(count: number, noun: string): string {
 export function formatList(items: string[]): string {
   return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
 }
+
+/** Joins the parts of a label, skipping those that do not apply. */
+export function joinParts(parts: (string | false | null)[], separator = ', '): string {
+  return parts.filter(Boolean).join(separator);
+}

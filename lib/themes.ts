@@ -71,6 +71,10 @@ export function toHuntTheme({ background, track }: ResolvedTheme): HuntTheme {
   return { backgroundId: background.id, musicId: track?.id ?? NO_MUSIC_ID };
 }
 
+export function getTrackName(track: Track | null): string {
+  return track?.name ?? 'No music';
+}
+
 export function formatTheme({ background, track }: ResolvedTheme): string {
-  return `${background.name} · ${track?.name ?? 'No music'}`;
+  return `${background.name} · ${getTrackName(track)}`;
 }

@@ -21,8 +21,8 @@ export function configureAudioMode(): Promise<void> {
 }
 
 export function createSound(source: number, { loop }: { loop: boolean }): Sound {
-  // An effect that ends must not deactivate the iOS audio session, which would cut off speech.
-  const player = createAudioPlayer(source, { keepAudioSessionActive: !loop });
+  // A pause would otherwise deactivate the iOS audio session, which cuts off speech.
+  const player = createAudioPlayer(source, { keepAudioSessionActive: true });
   player.loop = loop;
 
   function play() {

@@ -9,7 +9,7 @@ import type { Services } from '../services/Services';
 /** What the stored value of a hunt can still hold until its latest change is saved. */
 interface UnsavedChange {
   customClueCount: number;
-  photoFiles: Set<string>;
+  photoFileNames: Set<string>;
   /** Undefined for a deletion. */
   latestHunt: Hunt | undefined;
 }
@@ -26,9 +26,9 @@ export function createHuntWriter(
     await (hunt ? huntStore.writeHunt(huntId, serializeValue(hunt)) : huntStore.deleteHunt(huntId));
     if (unsavedChanges.get(huntId) !== change) return;
     unsavedChanges.delete(huntId);
-    const keptFiles = new Set(hunt && getPhotoFileNames(hunt));
-    for (const fileName of change.photoFiles) {
-      if (!keptFiles.has(fileName)) photoStorage.deletePhoto(fileName);
+    const keptFileNames = new Set(hunt && getPhotoFileNames(hunt));
+    for (const fileName of change.photoFileNames) {
+      if (!keptFileNames.has(fileName)) photoStorage.deletePhoto(fileName);
     }
   }
 
@@ -41,8 +41,8 @@ export function createHuntWriter(
           earlierChange?.customClueCount ?? 0,
           previousHunt?.customClues.length ?? 0,
         ),
-        photoFiles: new Set([
-          ...(earlierChange?.photoFiles ?? []),
+        photoFileNames: new Set([
+          ...(earlierChange?.photoFileNames ?? []),
           ...(previousHunt ? getPhotoFileNames(previousHunt) : []),
         ]),
         latestHunt,

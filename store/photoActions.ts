@@ -15,12 +15,12 @@ export function createPhotoActions(photoStorage: PhotoStorage, hunts: StoreApi<H
   const { addHunt, editHunt, getHunt } = hunts.getState();
 
   /** Deletes the files that `change` appends to its argument if it then throws. */
-  async function runWithFileCleanup<Result>(change: (newFiles: string[]) => Promise<Result>) {
-    const newFiles: string[] = [];
+  async function runWithFileCleanup<Result>(change: (newFileNames: string[]) => Promise<Result>) {
+    const newFileNames: string[] = [];
     try {
-      return await change(newFiles);
+      return await change(newFileNames);
     } catch (error) {
-      newFiles.forEach((fileName) => photoStorage.deletePhoto(fileName));
+      newFileNames.forEach((fileName) => photoStorage.deletePhoto(fileName));
       throw error;
     }
   }
@@ -28,9 +28,9 @@ export function createPhotoActions(photoStorage: PhotoStorage, hunts: StoreApi<H
   return {
     /** Resolves to the id of the new egg. */
     async addPhotoClue(huntId: string, captureUri: string): Promise<string> {
-      const { hunt, saveResult } = await runWithFileCleanup(async (newFiles) => {
+      const { hunt, saveResult } = await runWithFileCleanup(async (newFileNames) => {
         const fileName = await photoStorage.savePhoto(captureUri);
-        newFiles.push(fileName);
+        newFileNames.push(fileName);
         return editHunt(huntId, (current, context) => addPhotoEgg(current, fileName, context));
       });
       const eggId = hunt.eggs.at(-1)?.id ?? '';
@@ -50,11 +50,11 @@ export function createPhotoActions(photoStorage: PhotoStorage, hunts: StoreApi<H
     },
 
     copyHunt: (hunt: Hunt) =>
-      runWithFileCleanup(async (newFiles) => {
+      runWithFileCleanup(async (newFileNames) => {
         const copiedFileNames = new Map<string, string>();
         for (const fileName of getPhotoFileNames(hunt)) {
           const copiedFileName = await photoStorage.copyPhoto(fileName);
-          newFiles.push(copiedFileName);
+          newFileNames.push(copiedFileName);
           copiedFileNames.set(fileName, copiedFileName);
         }
         // Throws if `hunt` was deleted meanwhile, which also deleted the files being copied.

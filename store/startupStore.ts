@@ -19,10 +19,10 @@ export function createStartupStore(
   settings: StoreApi<SettingsState>,
 ) {
   function deleteUnreferencedPhotos(loadedHunts: Hunt[]) {
-    const referencedFiles = new Set(loadedHunts.flatMap(getPhotoFileNames));
+    const referencedFileNames = new Set(loadedHunts.flatMap(getPhotoFileNames));
     try {
       for (const fileName of photoStorage.listPhotos()) {
-        if (!referencedFiles.has(fileName)) photoStorage.deletePhoto(fileName);
+        if (!referencedFileNames.has(fileName)) photoStorage.deletePhoto(fileName);
       }
     } catch {
       // The hunts have loaded, and the next launch repeats the cleanup.

@@ -17,6 +17,8 @@ export const colors = {
   accent: '#23756F',
   accentSurface: '#E0EFEC',
   accentBorder: '#B9DAD4',
+  /** iOS draws the caret in it, and Android the highlight behind selected text. */
+  selection: '#5FB0A7',
   accentText: '#1B5F5A',
   premiumSurface: '#FFF1CC',
   premiumBorder: '#F0DB9F',

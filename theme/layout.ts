@@ -9,6 +9,8 @@ export const sizes = {
   playTouchTarget: 56,
   button: 52,
   maxContentWidth: 640,
+  /** A keypad, a dialog or a block of centred text. */
+  maxPanelWidth: 340,
   /** Below this window height, decoration gives way to content. */
   compactHeight: 700,
   narrowWidth: 350,

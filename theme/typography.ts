@@ -41,5 +41,6 @@ export const textStyles = {
 
 export type TextVariant = keyof typeof textStyles;
 
+export const MAX_FONT_SCALE = 2;
 /** The `maxFontSizeMultiplier` of text that is already large or sits in a fixed-size control. */
 export const LIMITED_FONT_SCALE = 1.3;

@@ -44,7 +44,8 @@ export function CameraCapture({ onUsePhoto }: CameraCaptureProps) {
   if (permission === null) {
     return (
       <ActivityIndicator
-        aria-label="Opening the camera"
+        accessible
+        accessibilityLabel="Opening the camera"
         color={colors.accent}
         style={layout.fill}
       />

@@ -32,7 +32,7 @@ export function LiveCamera({ onCapture, onFailure }: LiveCameraProps) {
     if (!photoStorage.hasFreeSpace()) return setFailure('storageFull');
     setFailure(null);
     setIsCapturing(true);
-    // On Android a capture can stay pending for ever.
+    // On Android the capture promise may never settle.
     captureTimer.current = setTimeout(onFailure, CAPTURE_TIMEOUT_MS);
     try {
       const capture = await cameraRef.current?.takePictureAsync();

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 
 import { CameraCapture } from './CameraCapture';
 import { useStores } from '../../hooks/AppProvider';
-import { goBack } from '../../hooks/usePlannerNavigation';
+import { goBack } from '../../hooks/navigation';
 import type { EggScreenProps } from '../shell/HuntRoute';
 import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';

@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { ClueDetailFields, ClueTextField } from './ClueFields';
 import { CustomClueBanner } from './CustomClueBanner';
 import { PhotoSection } from './PhotoSection';
 import { RiddleSection } from './RiddleSection';
 import { RiddleSwitchSheet } from './RiddleSwitchSheet';
+import { goBack } from '../../hooks/navigation';
 import { useClueForm, useHasClueChanges } from '../../hooks/useClueForm';
 import { useEditHunt } from '../../hooks/useEditHunt';
-import { goBack } from '../../hooks/usePlannerNavigation';
 import { useFeedbackStore } from '../../hooks/useStoreState';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { toClueDraft } from '../../lib/forms';
@@ -90,7 +91,10 @@ export function ClueEditorScreen({ hunt, egg }: EggScreenProps) {
           <RiddleSection
             egg={egg}
             text={selectedRiddle?.text ?? egg.text}
-            onSwitch={() => setIsSwitchingRiddle(true)}
+            onSwitch={() => {
+              Keyboard.dismiss();
+              setIsSwitchingRiddle(true);
+            }}
           />
         ) : (
           <CustomClueBanner />

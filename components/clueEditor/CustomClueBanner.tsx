@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { openPremium } from '../../hooks/navigation';
 import { useCustomClueQuota } from '../../hooks/useCustomClueQuota';
-import { openPremium } from '../../hooks/usePlannerNavigation';
 import { FREE_CUSTOM_CLUE_LIMIT } from '../../lib/limits';
 import { colors, layout, sizes, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';

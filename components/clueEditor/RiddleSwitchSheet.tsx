@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 
-import { openPremium } from '../../hooks/usePlannerNavigation';
+import { openPremium } from '../../hooks/navigation';
 import { useIsPremium } from '../../hooks/useStoreState';
 import { getLocationRiddles, isRiddleAvailable, type LibraryRiddle } from '../../lib/library';
 import { getRiddleGroupLabel, RiddleCard } from '../library/RiddleCard';

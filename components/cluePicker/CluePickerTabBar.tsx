@@ -1,7 +1,7 @@
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { openPremium } from '../../hooks/navigation';
 import { useCustomClueQuota } from '../../hooks/useCustomClueQuota';
-import { openPremium } from '../../hooks/usePlannerNavigation';
 import { colors, layout, LIMITED_FONT_SCALE, radius, shadows, sizes, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';

@@ -1,10 +1,11 @@
-import { useFocusEffect, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { useCallback } from 'react';
 
 import { useStores } from '../../hooks/AppProvider';
+import { goBack } from '../../hooks/navigation';
+import { useBlurEffect } from '../../hooks/useBlurEffect';
 import { useClueForm, useHasClueChanges } from '../../hooks/useClueForm';
 import { useEditHunt } from '../../hooks/useEditHunt';
-import { goBack } from '../../hooks/usePlannerNavigation';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { EMPTY_CLUE_DRAFT, toStoredDraft } from '../../lib/forms';
 import { addTextEgg, setHuntOptions } from '../../lib/huntEdits';
@@ -33,9 +34,9 @@ export function WriteTab({ hunt }: HuntScreenProps) {
       editHunt((current) => setHuntOptions(current, { clueDraft }));
     }
   }, [editHunt, getValues, hunt.id, hunts]);
-  useFocusEffect(useCallback(() => storeDraft, [storeDraft]));
+  useBlurEffect(storeDraft);
 
-  const save = handleSubmit((fields) => {
+  const saveClue = handleSubmit((fields) => {
     if (!editHunt((current, context) => addTextEgg(current, fields, context))) return;
     feedback.getState().showToast(`Egg ${hunt.eggs.length + 1} added`);
     clearForm();
@@ -50,7 +51,7 @@ export function WriteTab({ hunt }: HuntScreenProps) {
         <ClueDetailFields control={control} />
       </ScreenScrollView>
       <BottomBar>
-        <Button label="Save" onPress={() => void save()} style={layout.fill} />
+        <Button label="Save" onPress={() => void saveClue()} style={layout.fill} />
       </BottomBar>
     </>
   );

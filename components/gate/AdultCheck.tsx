@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CodeChallenge } from './CodeChallenge';
@@ -7,11 +7,17 @@ import { HoldButton } from './HoldButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePasscodeLockout } from '../../hooks/usePasscodeLockout';
 import { ADULT_CHECK_HOLD_MS, generateAdultCheckSum } from '../../lib/adultCheck';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 
-export function AdultCheck({ onPass }: { onPass: () => void }) {
+interface AdultCheckProps {
+  onPass: () => void;
+  /** Shown below the check. */
+  children?: ReactNode;
+}
+
+export function AdultCheck({ onPass, children }: AdultCheckProps) {
   const [sum, setSum] = useState(() => generateAdultCheckSum(Math.random));
   const [isHolding, setIsHolding] = useState(false);
   const [isHoldComplete, setIsHoldComplete] = useState(false);
@@ -44,10 +50,11 @@ export function AdultCheck({ onPass }: { onPass: () => void }) {
           onComplete={() => setIsHoldComplete(true)}
         />
       )}
+      {children}
     </GatePanel>
   );
 }
 
 const styles = StyleSheet.create({
-  sum: { width: '100%', maxWidth: 340, alignItems: 'center', padding: spacing.md },
+  sum: { width: '100%', maxWidth: sizes.maxPanelWidth, alignItems: 'center', padding: spacing.md },
 });

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { CodeEntry } from './CodeEntry';
+import { ErrorStatus } from './ErrorStatus';
 import type { KeypadVariant } from './Keypad';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLockoutCountdown } from '../../hooks/useLockoutCountdown';
 import { recordFailedAttempt, type Lockout } from '../../lib/lockout';
 import { formatCount } from '../../lib/text';
-import { AppText } from '../ui/AppText';
 
 interface LockoutProps {
   lockout: Lockout;
@@ -59,14 +59,6 @@ export function CodeChallenge({
       onSubmit={checkCode}
       status={isLockedOut ? <LockoutCountdown {...lockoutProps} /> : failureStatus}
     />
-  );
-}
-
-export function ErrorStatus({ message }: { message: string }) {
-  return (
-    <AppText variant="bodyStrong" color="danger" isCentered>
-      {message}
-    </AppText>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { RabbitPortrait } from '../ui/RabbitPortrait';
 import { useScrollContentStyle } from '../ui/Screen';
@@ -34,5 +34,5 @@ export function GatePanel({ title, message, children }: GatePanelProps) {
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
-  text: { width: '100%', maxWidth: 340, gap: spacing.xs },
+  text: { width: '100%', maxWidth: sizes.maxPanelWidth, gap: spacing.xs },
 });

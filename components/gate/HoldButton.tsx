@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
@@ -7,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { colors, layout, radius, spacing } from '../../theme';
+import { colors, layout, radius, sizes, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
@@ -23,7 +24,13 @@ export function HoldButton({ label, durationMs, onHoldChange, onComplete }: Hold
   const progress = useSharedValue(0);
   const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
 
+  // `onLongPress` is cancelled when the finger drifts 10 points, which is common in a long hold.
+  const holdTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(holdTimer.current), []);
+
   function setHolding(isHolding: boolean) {
+    clearTimeout(holdTimer.current);
+    if (isHolding) holdTimer.current = setTimeout(onComplete, durationMs);
     // The fill reports elapsed time, so reduced motion does not skip it.
     const timing = {
       duration: durationMs,
@@ -38,8 +45,6 @@ export function HoldButton({ label, durationMs, onHoldChange, onComplete }: Hold
     <Touchable
       accessibilityActions={[{ name: 'longpress', label: 'Show the sum' }]}
       onAccessibilityAction={onComplete}
-      delayLongPress={durationMs}
-      onLongPress={onComplete}
       onPressIn={() => setHolding(true)}
       onPressOut={() => setHolding(false)}
       style={[layout.row, styles.button]}
@@ -57,7 +62,7 @@ export function HoldButton({ label, durationMs, onHoldChange, onComplete }: Hold
 const styles = StyleSheet.create({
   button: {
     width: '100%',
-    maxWidth: 340,
+    maxWidth: sizes.maxPanelWidth,
     justifyContent: 'center',
     overflow: 'hidden',
     padding: spacing.xl,

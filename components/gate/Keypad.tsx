@@ -67,7 +67,7 @@ export function Keypad({ variant, isDisabled, onDigit, onDelete }: KeypadProps) 
 }
 
 const styles = StyleSheet.create({
-  keypad: { width: '100%', maxWidth: 340 },
+  keypad: { width: '100%', maxWidth: sizes.maxPanelWidth },
   disabled: { opacity: 0.4 },
   key: { flex: 1, borderRadius: radius.sheet, borderWidth: 1, borderColor: 'transparent' },
   plannerKey: { backgroundColor: colors.surface, borderColor: colors.border },

@@ -27,7 +27,11 @@ export function PasscodeChallenge({ onPass }: { onPass: () => void }) {
   }
 
   if (step === 'adultCheck') {
-    return <AdultCheck onPass={() => void updateSettings({ passcode: null })} />;
+    return (
+      <AdultCheck onPass={() => void updateSettings({ passcode: null })}>
+        <Button variant="text" label="I remember the passcode" onPress={() => setStep('entry')} />
+      </AdultCheck>
+    );
   }
 
   return (

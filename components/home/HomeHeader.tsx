@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ILLUSTRATIONS } from '../../assets/illustrations';
-import { useOpenPlannerRoute } from '../../hooks/usePlannerNavigation';
+import { useOpenPlannerRoute } from '../../hooks/useOpenPlannerRoute';
 import { useGateStore } from '../../hooks/useStoreState';
 import { routes } from '../../lib/routes';
 import { layout, LIMITED_FONT_SCALE, spacing } from '../../theme';

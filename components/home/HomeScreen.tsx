@@ -8,7 +8,7 @@ import { HomeHeader } from './HomeHeader';
 import { HuntListItem } from './HuntListItem';
 import { NewHuntSheet } from './NewHuntSheet';
 import { UnreadableHuntsNotice } from './UnreadableHuntsNotice';
-import { useOpenPlannerRoute } from '../../hooks/usePlannerNavigation';
+import { useOpenPlannerRoute } from '../../hooks/useOpenPlannerRoute';
 import { useGateStore, useHuntsStore } from '../../hooks/useStoreState';
 import type { Hunt } from '../../lib/hunt';
 import { sortHunts } from '../../lib/huntList';
@@ -17,8 +17,8 @@ import { layout, spacing } from '../../theme';
 import { HuntMenu } from '../hunt/HuntMenu';
 import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
-import { ScreenTitle } from '../ui/Header';
 import { Screen } from '../ui/Screen';
+import { ScreenTitle } from '../ui/ScreenTitle';
 
 export function HomeScreen() {
   const huntIds = useHuntsStore(
@@ -28,23 +28,23 @@ export function HomeScreen() {
   const setUnlocked = useGateStore((state) => state.setUnlocked);
   const openPlannerRoute = useOpenPlannerRoute();
   const [menuHunt, setMenuHunt] = useState<Hunt | null>(null);
-  const [isNaming, setIsNaming] = useState(false);
+  const [isNameSheetOpen, setIsNameSheetOpen] = useState(false);
 
   useFocusEffect(useCallback(() => setUnlocked(false), [setUnlocked]));
 
   /** The name sheet counts as a planner screen, so the gate can cover it. */
-  function setNameSheetOpen(isOpen: boolean) {
+  function toggleNameSheet(isOpen: boolean) {
     setUnlocked(isOpen);
-    setIsNaming(isOpen);
+    setIsNameSheetOpen(isOpen);
   }
 
   function openNewHunt(huntId: string) {
-    setIsNaming(false);
+    setIsNameSheetOpen(false);
     openPlannerRoute(getHuntRoutes(huntId).editor);
   }
 
-  const overlay = isNaming ? (
-    <NewHuntSheet onCreated={openNewHunt} onClose={() => setNameSheetOpen(false)} />
+  const overlay = isNameSheetOpen ? (
+    <NewHuntSheet onCreated={openNewHunt} onClose={() => toggleNameSheet(false)} />
   ) : (
     menuHunt && <HuntMenu hunt={menuHunt} onClose={() => setMenuHunt(null)} />
   );
@@ -70,7 +70,7 @@ export function HomeScreen() {
         <Button
           label="New hunt"
           icon="add"
-          onPress={() => requirePasscode(() => setNameSheetOpen(true))}
+          onPress={() => requirePasscode(() => toggleNameSheet(true))}
           style={layout.fill}
         />
       </BottomBar>

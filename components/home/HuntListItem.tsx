@@ -2,7 +2,7 @@ import { memo } from 'react';
 
 import { HuntCard } from './HuntCard';
 import { InProgressHuntCard } from './InProgressHuntCard';
-import { useOpenPlannerRoute } from '../../hooks/usePlannerNavigation';
+import { useOpenPlannerRoute } from '../../hooks/useOpenPlannerRoute';
 import { usePlayHunt } from '../../hooks/usePlayHunt';
 import { useFeedbackStore, useGateStore, useHuntsStore } from '../../hooks/useStoreState';
 import type { Hunt } from '../../lib/hunt';

@@ -26,7 +26,7 @@ export function NewHuntSheet({ onCreated, onClose }: NewHuntSheetProps) {
   // On iOS, `selectTextOnFocus` applies to the focus command but not to `autoFocus`.
   useEffect(() => setFocus('name'), [setFocus]);
 
-  const submit = handleSubmit(({ name }) => {
+  const submitName = handleSubmit(({ name }) => {
     onCreated(addHunt((context) => createHunt(name, context)).hunt.id);
   });
 
@@ -39,11 +39,11 @@ export function NewHuntSheet({ onCreated, onClose }: NewHuntSheetProps) {
         rule={TEXT_RULES.huntName}
         selectTextOnFocus
         returnKeyType="done"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void submitName()}
       />
       <View style={layout.row}>
         <Button variant="secondary" label="Cancel" onPress={onClose} style={layout.fill} />
-        <Button label="Create" onPress={() => void submit()} style={layout.fill} />
+        <Button label="Create" onPress={() => void submitName()} style={layout.fill} />
       </View>
     </Sheet>
   );

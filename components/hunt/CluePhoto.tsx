@@ -4,11 +4,10 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ILLUSTRATIONS } from '../../assets/illustrations';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
+import { PHOTO_MISSING_MESSAGE } from '../../lib/eggLabels';
 import { colors, layout, radius, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Picture } from '../ui/Picture';
-
-export const PHOTO_MISSING_MESSAGE = 'Photo missing – retake in editor';
 
 interface CluePhotoProps {
   fileName: string | null;

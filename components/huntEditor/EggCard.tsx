@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
 import { usePhotoUri } from '../../hooks/usePhotoUri';
-import { getEggLabel } from '../../lib/eggLabels';
+import { getEggLabel, PHOTO_MISSING_MESSAGE } from '../../lib/eggLabels';
 import type { Egg } from '../../lib/hunt';
 import { getHuntRoutes } from '../../lib/routes';
-import { normalizeSingleLineText } from '../../lib/text';
+import { joinParts, normalizeSingleLineText } from '../../lib/text';
 import { playSelectionHaptic } from '../../services/haptics';
 import { layout, shadows, spacing } from '../../theme';
-import { PHOTO_MISSING_MESSAGE } from '../hunt/CluePhoto';
 import { EggNumber } from '../hunt/EggNumber';
 import { EggThumbnail } from '../hunt/EggThumbnail';
 import { AppText } from '../ui/AppText';
@@ -37,12 +36,12 @@ export const EggCard = memo(function EggCard({ egg, isLast, onMove }: EggCardPro
   const label = getEggLabel(egg);
   const photoPreview = uri === null ? PHOTO_MISSING_MESSAGE : 'Hunters see your photo.';
   const preview = egg.text === null ? photoPreview : normalizeSingleLineText(egg.text);
-  const details = [label, egg.pin && 'has a PIN', egg.found && 'found', preview].filter(Boolean);
+  const details = joinParts([label, egg.pin && 'has a PIN', egg.found && 'found', preview]);
 
   return (
     <View style={styles.cell}>
       <TouchableCard
-        aria-label={`Egg ${egg.position}: ${details.join(', ')}`}
+        aria-label={`Egg ${egg.position}: ${details}`}
         accessibilityActions={[...(index > 0 ? [MOVE_UP] : []), ...(isLast ? [] : [MOVE_DOWN])]}
         onAccessibilityAction={({ nativeEvent }) =>
           onMove(index, nativeEvent.actionName === MOVE_UP.name ? index - 1 : index + 1)

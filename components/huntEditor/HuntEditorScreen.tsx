@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { EggList } from './EggList';
-import { goHome } from '../../hooks/usePlannerNavigation';
+import { goHome } from '../../hooks/navigation';
 import { getHuntRoutes } from '../../lib/routes';
 import { layout } from '../../theme';
 import { HuntMenu } from '../hunt/HuntMenu';
@@ -20,7 +21,10 @@ export function HuntEditorScreen({ hunt }: HuntScreenProps) {
     <IconButton
       icon="ellipsis-horizontal"
       label="More actions"
-      onPress={() => setIsMenuOpen(true)}
+      onPress={() => {
+        Keyboard.dismiss();
+        setIsMenuOpen(true);
+      }}
     />
   );
   return (

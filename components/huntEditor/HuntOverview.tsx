@@ -8,7 +8,7 @@ import { useResolvedTheme } from '../../hooks/useStoreState';
 import type { Hunt } from '../../lib/hunt';
 import { setHuntOptions } from '../../lib/huntEdits';
 import { getHuntRoutes } from '../../lib/routes';
-import { formatCount, formatList } from '../../lib/text';
+import { formatCount, formatList, joinParts } from '../../lib/text';
 import { formatTheme } from '../../lib/themes';
 import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
@@ -24,7 +24,7 @@ function formatOptions({ hunters, pictureHints, completionMessage }: Hunt): stri
     pictureHints && 'Picture hints',
     completionMessage && 'Final message',
   ];
-  return activeOptions.filter(Boolean).join(' · ') || 'Take turns, help little ones';
+  return joinParts(activeOptions, ' · ') || 'Take turns, help little ones';
 }
 
 /** The name and settings above the egg cards. */

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { CompletionMessageField } from './CompletionMessageField';
 import { HunterSheet } from './HunterSheet';
@@ -10,10 +11,11 @@ import { formatCount } from '../../lib/text';
 import type { HuntScreenProps } from '../shell/HuntRoute';
 import { AppText } from '../ui/AppText';
 import { EggImage } from '../ui/EggImage';
-import { Header, ScreenTitle } from '../ui/Header';
+import { Header } from '../ui/Header';
 import { IconTile } from '../ui/IconTile';
 import { Row, RowGroup } from '../ui/Row';
 import { Screen, ScreenScrollView } from '../ui/Screen';
+import { ScreenTitle } from '../ui/ScreenTitle';
 import { Section } from '../ui/Section';
 import { SwitchRow } from '../ui/SwitchRow';
 
@@ -23,6 +25,11 @@ export function HuntOptionsScreen({ hunt }: HuntScreenProps) {
   const { hunters } = hunt;
   const saveOptions = (options: Partial<HuntOptions>) =>
     editHunt((current) => setHuntOptions(current, options));
+
+  function openHunterSheet(hunterIndex: number) {
+    Keyboard.dismiss();
+    setEditedHunterIndex(hunterIndex);
+  }
 
   const hunterSheet = editedHunterIndex !== null && (
     <HunterSheet
@@ -48,7 +55,7 @@ export function HuntOptionsScreen({ hunt }: HuntScreenProps) {
                 title={hunter.name}
                 subtitle={formatCount(countHunterEggs(hunt, hunter), 'egg')}
                 leading={<EggImage color={hunter.color} height={44} />}
-                onPress={() => setEditedHunterIndex(index)}
+                onPress={() => openHunterSheet(index)}
               />
             ))}
             {hunters.length < MAX_HUNTER_COUNT && (
@@ -57,7 +64,7 @@ export function HuntOptionsScreen({ hunt }: HuntScreenProps) {
                 titleColor="accent"
                 leading={<IconTile icon="add" tone="accent" />}
                 trailing={null}
-                onPress={() => setEditedHunterIndex(hunters.length)}
+                onPress={() => openHunterSheet(hunters.length)}
               />
             )}
           </RowGroup>

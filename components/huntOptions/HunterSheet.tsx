@@ -27,7 +27,9 @@ export function HunterSheet({ hunters, hunterIndex, onSave, onClose }: HunterShe
   const { control, handleSubmit } = useValidatedForm(hunterFormSchema, {
     name: hunter?.name ?? '',
   });
-  const save = handleSubmit(({ name }) => onSave(setHunter(hunters, hunterIndex, { name, color })));
+  const saveHunter = handleSubmit(({ name }) =>
+    onSave(setHunter(hunters, hunterIndex, { name, color })),
+  );
 
   return (
     <Sheet title={hunter ? 'Edit hunter' : 'New hunter'} onClose={onClose}>
@@ -40,7 +42,7 @@ export function HunterSheet({ hunters, hunterIndex, onSave, onClose }: HunterShe
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"
-        onSubmitEditing={() => void save()}
+        onSubmitEditing={() => void saveHunter()}
       />
       <Section label="Their egg">
         <View role="radiogroup" aria-label="Their egg" style={styles.colors}>
@@ -66,7 +68,7 @@ export function HunterSheet({ hunters, hunterIndex, onSave, onClose }: HunterShe
             onPress={() => onSave(hunters.toSpliced(hunterIndex, 1))}
           />
         )}
-        <Button label="Save" onPress={() => void save()} style={layout.fill} />
+        <Button label="Save" onPress={() => void saveHunter()} style={layout.fill} />
       </View>
     </Sheet>
   );

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { LOCATION_IMAGES } from '../../assets/locationImages';
 import type { Location } from '../../lib/library';
 import { getHuntRoutes, getPremiumRoute } from '../../lib/routes';
+import { joinParts } from '../../lib/text';
 import { PictureTile } from '../ui/PictureTile';
 
 interface LocationTileProps {
@@ -25,7 +26,7 @@ export const LocationTile = memo(function LocationTile({
   const labelParts = [location.name, isLocked && 'locked', isInHunt && 'in this hunt'];
   return (
     <PictureTile
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinParts(labelParts)}
       source={LOCATION_IMAGES[location.id]}
       name={location.name}
       width={width}

@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { colors, radius, sizes, spacing, textStyles } from '../../theme';
+import { colors, MAX_FONT_SCALE, radius, sizes, spacing, textStyles } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 
@@ -20,12 +20,13 @@ export function SearchField({ query, onChange }: SearchFieldProps) {
         placeholder={LABEL}
         placeholderTextColor={colors.textTertiary}
         cursorColor={colors.accent}
+        selectionColor={colors.selection}
         value={query}
         onChangeText={onChange}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.input}
       />
       {query !== '' && (

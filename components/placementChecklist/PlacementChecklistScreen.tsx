@@ -15,33 +15,34 @@ import type { HuntScreenProps } from '../shell/HuntRoute';
 import { AppText } from '../ui/AppText';
 import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
-import { Header, ScreenTitle } from '../ui/Header';
+import { Header } from '../ui/Header';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Screen } from '../ui/Screen';
+import { ScreenTitle } from '../ui/ScreenTitle';
 
 function getProgress(hunt: Hunt) {
   if (hunt.startedAt === null) {
-    const count = hunt.eggs.filter((egg) => egg.isPlaced).length;
+    const completedCount = hunt.eggs.filter((egg) => egg.isPlaced).length;
     return {
       title: 'Hide the eggs',
       subtitle: 'Tick each one off as you go.',
-      count,
-      verb: 'hidden',
+      completedCount,
+      stateLabel: 'hidden',
     };
   }
-  const count = countFoundEggs(hunt);
-  const hiddenCount = hunt.eggs.length - count;
+  const completedCount = countFoundEggs(hunt);
+  const hiddenCount = hunt.eggs.length - completedCount;
   const subtitle =
     hiddenCount === 0
       ? 'Every egg has been found.'
       : `${formatCount(hiddenCount, 'egg')} still hidden.`;
-  return { title: 'Hiding list', subtitle, count, verb: 'found' };
+  return { title: 'Hiding list', subtitle, completedCount, stateLabel: 'found' };
 }
 
 export function PlacementChecklistScreen({ hunt }: HuntScreenProps) {
   const editHunt = useEditHunt(hunt.id);
   const { isPrinting, printHunt } = usePrintHunt();
-  const { title, subtitle, count, verb } = getProgress(hunt);
+  const { title, subtitle, completedCount, stateLabel } = getProgress(hunt);
 
   const togglePlaced = useCallback(
     (egg: Egg) => editHunt((current) => updateEgg(current, egg.id, { isPlaced: !egg.isPlaced })),
@@ -66,9 +67,14 @@ export function PlacementChecklistScreen({ hunt }: HuntScreenProps) {
           <View style={styles.heading}>
             <ScreenTitle title={title} subtitle={subtitle} />
             <View style={layout.wrappingRow}>
-              <ProgressBar label={`Eggs ${verb}`} value={count} maxValue={hunt.eggs.length} />
+              <ProgressBar
+                label={`Eggs ${stateLabel}`}
+                value={completedCount}
+                maxValue={hunt.eggs.length}
+                style={layout.fill}
+              />
               <AppText variant="label" color="textTertiary">
-                {count} of {hunt.eggs.length} {verb}
+                {completedCount} of {hunt.eggs.length} {stateLabel}
               </AppText>
             </View>
           </View>

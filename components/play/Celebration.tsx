@@ -11,7 +11,7 @@ import Animated, {
 import { Confetti } from './Confetti';
 import { PlayButton } from './PlayButton';
 import { PlayCard } from './PlayCard';
-import { OverrideButton } from './PlayHeader';
+import { MuteButton, OverrideButton } from './PlayIconButtons';
 import { ILLUSTRATIONS } from '../../assets/illustrations';
 import { SOUND_EFFECTS } from '../../assets/soundEffects';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -35,7 +35,8 @@ interface CelebrationProps {
 export function Celebration({ hunt, onExit, onRequestOverride }: CelebrationProps) {
   const { eggs, hunters, completionMessage } = hunt;
   const title = eggs.length === 1 ? 'You found it!' : 'You found them\u00A0all!';
-  const playFanfare = useEffectEvent(useSoundEffect(SOUND_EFFECTS.fanfare));
+  const playFanfare = useSoundEffect(SOUND_EFFECTS.fanfare);
+  const handleMount = useEffectEvent(playFanfare);
   const progress = useSharedValue(0);
   const hopStyle = useAnimatedStyle(() => ({
     transform: [
@@ -45,7 +46,7 @@ export function Celebration({ hunt, onExit, onRequestOverride }: CelebrationProp
   useAnnouncement(title);
 
   useEffect(() => {
-    playFanfare();
+    handleMount();
     progress.set(withRepeat(withTiming(1, { duration: CYCLE_MS, easing: Easing.linear }), -1));
   }, [progress]);
 
@@ -86,6 +87,7 @@ export function Celebration({ hunt, onExit, onRequestOverride }: CelebrationProp
       </ScrollView>
       <View style={[layout.content, layout.row, styles.actions]}>
         <PlayButton label="Back" icon="chevron-back" onPress={onExit} style={layout.fill} />
+        <MuteButton />
         <OverrideButton onPress={onRequestOverride} />
       </View>
     </View>

@@ -10,6 +10,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { SpeechControls } from '../../hooks/useSpeech';
 import type { Egg, Hunt } from '../../lib/hunt';
 import { findHunterForEgg, formatTurn } from '../../lib/hunters';
+import { joinParts } from '../../lib/text';
 import { layout, spacing } from '../../theme';
 
 interface CluePanelProps {
@@ -27,7 +28,7 @@ export function CluePanel({ hunt, egg, speech, onExpandPhoto, onFound }: CluePan
   const hunter = findHunterForEgg(hunt.hunters, egg.position);
   const hintLocationId = hunt.pictureHints ? egg.locationId : null;
   const canShowHint = !isHintOpen && (egg.hint !== null || hintLocationId !== null);
-  const spokenText = [egg.text, isHintOpen && egg.hint].filter(Boolean).join('\n\n');
+  const spokenText = joinParts([egg.text, isHintOpen && egg.hint], '\n\n');
   const canSpeak = hasVoice && spokenText !== '';
 
   useEffect(() => stopSpeaking, [stopSpeaking]);

@@ -32,15 +32,16 @@ export function Confetti({ motion, progress }: ConfettiProps) {
 function ConfettiPiece({ index, motion, progress }: ConfettiProps & { index: number }) {
   const { width, height } = useWindowDimensions();
   const fraction = index / PIECE_COUNTS[motion];
-  const scatter = (index * GOLDEN_RATIO) % 1;
+  const phaseOffset = (index * GOLDEN_RATIO) % 1;
 
   const motionStyle = useAnimatedStyle(() => {
-    const phase = motion === 'burst' ? progress.get() : (progress.get() + scatter) % 1;
-    const rotate = `${(scatter + phase * (index % 2 === 0 ? 2 : -2)) * 360}deg`;
+    const phase = motion === 'burst' ? progress.get() : (progress.get() + phaseOffset) % 1;
+    const rotate = `${(phaseOffset + phase * (index % 2 === 0 ? 2 : -2)) * 360}deg`;
     const angle = fraction * 2 * Math.PI;
-    const distance = phase * (130 + scatter * 110);
-    const sway = Math.sin(phase * 4 * Math.PI + index) * 18;
-    const translateX = motion === 'burst' ? Math.cos(angle) * distance : fraction * width + sway;
+    const distance = phase * (130 + phaseOffset * 110);
+    const horizontalOffset = Math.sin(phase * 4 * Math.PI + index) * 18;
+    const translateX =
+      motion === 'burst' ? Math.cos(angle) * distance : fraction * width + horizontalOffset;
     const translateY = motion === 'burst' ? Math.sin(angle) * distance : phase * (height + 60) - 80;
     return { transform: [{ translateX }, { translateY }, { rotate }] };
   });

@@ -50,7 +50,7 @@ export function FoundEggPanel({ hunt, egg, onUndo, onEnd }: FoundEggPanelProps) 
 
   return (
     <View style={styles.panel}>
-      <View style={[layout.center, styles.stage]}>
+      <View style={[layout.center, styles.animationArea]}>
         <Animated.View style={[styles.rays, raysSize, raysStyle]}>
           <Picture source={ILLUSTRATIONS.sunburst} style={layout.fill} />
         </Animated.View>
@@ -84,7 +84,7 @@ export function FoundEggPanel({ hunt, egg, onUndo, onEnd }: FoundEggPanelProps) 
 
 const styles = StyleSheet.create({
   panel: { flex: 1, alignItems: 'center', paddingBottom: FOUND_BUTTON_CLEARANCE },
-  stage: { flex: 1, alignSelf: 'stretch' },
+  animationArea: { flex: 1, alignSelf: 'stretch' },
   rays: { position: 'absolute', pointerEvents: 'none' },
   card: { minWidth: 250, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
   undoButton: {

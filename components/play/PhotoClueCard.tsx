@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { PlayIconButton } from './PlayButton';
 import { PlayCard } from './PlayCard';
+import { PlayIconButton } from './PlayIconButtons';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { layout, spacing } from '../../theme';
 import { CluePhoto } from '../hunt/CluePhoto';

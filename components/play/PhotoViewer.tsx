@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PlayIconButton } from './PlayButton';
+import { PlayIconButton } from './PlayIconButtons';
 import { colors, spacing } from '../../theme';
 import { CluePhoto } from '../hunt/CluePhoto';
 import { Overlay } from '../ui/Overlay';

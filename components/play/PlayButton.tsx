@@ -1,4 +1,3 @@
-import type { ComponentProps } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useWindowLayout } from '../../hooks/useWindowLayout';
@@ -13,7 +12,6 @@ import {
 } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
 
 interface PlayButtonProps {
@@ -60,10 +58,6 @@ export function PlayButton({
       </AppText>
     </Touchable>
   );
-}
-
-export function PlayIconButton(props: ComponentProps<typeof IconButton>) {
-  return <IconButton color="playText" surface="surface" size={sizes.playTouchTarget} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { EggStrip } from './EggStrip';
-import { PlayIconButton } from './PlayButton';
-import { useSettingsStore } from '../../hooks/useStoreState';
+import { MuteButton, OverrideButton, PlayIconButton } from './PlayIconButtons';
 import type { Egg, Hunt } from '../../lib/hunt';
 import { colors, layout, radius, sizes, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
@@ -15,8 +14,6 @@ interface PlayHeaderProps {
 }
 
 export function PlayHeader({ hunt, shownEgg, onExit, onRequestOverride }: PlayHeaderProps) {
-  const isSoundOn = useSettingsStore((state) => state.settings.soundOn);
-  const updateSettings = useSettingsStore((state) => state.updateSettings);
   return (
     <View style={[layout.content, styles.header]}>
       <View style={styles.topRow}>
@@ -33,11 +30,7 @@ export function PlayHeader({ hunt, shownEgg, onExit, onRequestOverride }: PlayHe
             Egg {shownEgg.position} of {hunt.eggs.length}
           </AppText>
         </View>
-        <PlayIconButton
-          icon={isSoundOn ? 'volume-high' : 'volume-mute'}
-          label={isSoundOn ? 'Mute sound' : 'Turn sound on'}
-          onPress={() => void updateSettings({ soundOn: !isSoundOn })}
-        />
+        <MuteButton />
       </View>
       <View style={[styles.pill, styles.stripRow]}>
         <EggStrip hunt={hunt} shownEgg={shownEgg} />
@@ -45,17 +38,6 @@ export function PlayHeader({ hunt, shownEgg, onExit, onRequestOverride }: PlayHe
         <OverrideButton onPress={onRequestOverride} />
       </View>
     </View>
-  );
-}
-
-export function OverrideButton({ onPress }: { onPress: () => void }) {
-  return (
-    <PlayIconButton
-      icon="help-buoy-outline"
-      label="Grown-up help"
-      color="textTertiary"
-      onPress={onPress}
-    />
   );
 }
 

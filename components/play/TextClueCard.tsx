@@ -1,11 +1,11 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PlayCard } from './PlayCard';
 import { ILLUSTRATIONS } from '../../assets/illustrations';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { getClueFontSize } from '../../lib/clueFontSize';
-import { radius, spacing, textStyles } from '../../theme';
+import { MAX_FONT_SCALE, radius, spacing, textStyles } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Picture } from '../ui/Picture';
 
@@ -24,11 +24,14 @@ export function TextClueCard({ text, turnLabel, hint }: TextClueCardProps) {
   const padding = isCompact ? spacing.md : spacing.lg;
   const maxFontSize = isWide ? TABLET_FONT_SIZE : textStyles.clue.fontSize;
   const fontSize = getClueFontSize(text, contentWidth - 2 * padding, maxFontSize);
+  const [hintOffset, setHintOffset] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
 
-  function revealOverflow() {
-    if (hint) scrollRef.current?.scrollToEnd();
+  // Either measurement can arrive first, and a scroll is limited to the measured content.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: Math.max(0, hintOffset - spacing.md) });
     scrollRef.current?.flashScrollIndicators();
-  }
+  }, [hintOffset, contentHeight]);
 
   return (
     <View style={styles.area}>
@@ -40,7 +43,7 @@ export function TextClueCard({ text, turnLabel, hint }: TextClueCardProps) {
           tabIndex={0}
           persistentScrollbar
           alwaysBounceVertical={false}
-          onContentSizeChange={revealOverflow}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           style={styles.scroller}
           contentContainerStyle={[
             styles.content,
@@ -52,12 +55,14 @@ export function TextClueCard({ text, turnLabel, hint }: TextClueCardProps) {
             variant="clue"
             color="playText"
             isCentered
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={{ fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) }}
           >
             {text}
           </AppText>
-          {hint}
+          {hint && (
+            <View onLayout={(event) => setHintOffset(event.nativeEvent.layout.y)}>{hint}</View>
+          )}
         </ScrollView>
       </PlayCard>
       <View style={styles.bottomSpace} />

@@ -7,7 +7,7 @@ import { PremiumBenefits } from './PremiumBenefits';
 import { PurchaseActions } from './PurchaseActions';
 import { PurchaseNoticeBanner } from './PurchaseNoticeBanner';
 import { ILLUSTRATIONS } from '../../assets/illustrations';
-import { goBack } from '../../hooks/usePlannerNavigation';
+import { goBack } from '../../hooks/navigation';
 import { useIsPremium, usePurchaseStore } from '../../hooks/useStoreState';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { colors, layout, radius, spacing } from '../../theme';
@@ -24,7 +24,7 @@ export function PremiumScreen() {
   const clearNotice = usePurchaseStore((state) => state.clearNotice);
   const insets = useSafeAreaInsets();
   const { windowHeight, isCompact, isWide } = useWindowLayout();
-  const heroHeight = windowHeight * (isCompact ? 0.28 : isWide ? 0.5 : 0.4);
+  const heroHeight = windowHeight * (isCompact ? 0.24 : isWide ? 0.5 : 0.4);
 
   const loadOffer = useEffectEvent(() => (isPremium ? clearNotice() : void loadPrice()));
   useEffect(() => {
@@ -50,7 +50,14 @@ export function PremiumScreen() {
           </View>
         </View>
       </ScrollView>
-      <View style={[layout.content, styles.actions, { paddingBottom: insets.bottom + spacing.md }]}>
+      <View
+        style={[
+          layout.content,
+          styles.actions,
+          isCompact && styles.divider,
+          { paddingBottom: insets.bottom + spacing.md },
+        ]}
+      >
         <PurchaseNoticeBanner />
         {isPremium ? <Button label="Continue" onPress={closeScreen} /> : <PurchaseActions />}
       </View>
@@ -76,5 +83,6 @@ const styles = StyleSheet.create({
   offer: { gap: spacing.lg, paddingTop: spacing.xl, paddingBottom: spacing.md },
   heading: { alignItems: 'flex-start', gap: spacing.sm },
   actions: { gap: spacing.sm, paddingTop: spacing.sm },
+  divider: { borderTopColor: colors.border, borderTopWidth: 1 },
   closeButton: { position: 'absolute', left: spacing.md },
 });

@@ -2,11 +2,12 @@ import { StyleSheet } from 'react-native';
 
 import { layout, spacing } from '../../theme';
 import { Card } from '../ui/Card';
-import { Header, ScreenTitle } from '../ui/Header';
+import { Header } from '../ui/Header';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { RowText } from '../ui/Row';
 import { Screen, ScreenScrollView } from '../ui/Screen';
+import { ScreenTitle } from '../ui/ScreenTitle';
 
 const STATEMENTS: { icon: IconName; title: string; text: string }[] = [
   {

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { openPremium } from '../../hooks/usePlannerNavigation';
+import { openPremium } from '../../hooks/navigation';
 import { useIsPremium, usePurchaseStore, useSettingsStore } from '../../hooks/useStoreState';
 import { formatDay } from '../../lib/huntList';
 import { colors } from '../../theme';
@@ -28,6 +28,7 @@ export function PurchasesSection() {
           title="Premium"
           subtitle={isPremium ? 'Unlocked. Thank you!' : 'Every riddle, background and tune'}
           leading={<IconTile icon="sparkles" tone="premium" />}
+          disabled={isRestoring}
           onPress={openPremium}
         />
         <Row

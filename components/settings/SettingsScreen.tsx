@@ -6,10 +6,11 @@ import { PurchasesSection } from './PurchasesSection';
 import { useSettingsStore } from '../../hooks/useStoreState';
 import { routes } from '../../lib/routes';
 import { AppText } from '../ui/AppText';
-import { Header, ScreenTitle } from '../ui/Header';
+import { Header } from '../ui/Header';
 import { IconTile } from '../ui/IconTile';
 import { Row, RowGroup } from '../ui/Row';
 import { Screen, ScreenScrollView } from '../ui/Screen';
+import { ScreenTitle } from '../ui/ScreenTitle';
 import { Section } from '../ui/Section';
 import { SwitchRow } from '../ui/SwitchRow';
 

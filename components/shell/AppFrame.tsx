@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { AppSwitcherCover } from './AppSwitcherCover';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackgroundTimeout } from '../../hooks/useBackgroundTimeout';
 import { useFeedbackStore, useGateStore, useWriteQueueStore } from '../../hooks/useStoreState';
@@ -35,6 +36,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
         </OverlayHost>
         <DialogHost />
         <ToastHost />
+        <AppSwitcherCover />
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -1,4 +1,6 @@
-import { goHome } from '../../hooks/usePlannerNavigation';
+import type { ReactNode } from 'react';
+
+import { goHome } from '../../hooks/navigation';
 import { layout } from '../../theme';
 import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
@@ -11,9 +13,16 @@ interface ProblemScreenProps {
   message: string;
   actionLabel: string;
   onAction: () => void;
+  children?: ReactNode;
 }
 
-export function ProblemScreen({ title, message, actionLabel, onAction }: ProblemScreenProps) {
+export function ProblemScreen({
+  title,
+  message,
+  actionLabel,
+  onAction,
+  children,
+}: ProblemScreenProps) {
   return (
     <Screen>
       <ScreenScrollView>
@@ -21,7 +30,9 @@ export function ProblemScreen({ title, message, actionLabel, onAction }: Problem
           illustration={<RabbitPortrait mood="puzzled" />}
           title={title}
           message={message}
-        />
+        >
+          {children}
+        </EmptyState>
       </ScreenScrollView>
       <BottomBar>
         <Button label={actionLabel} onPress={onAction} style={layout.fill} />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { THEME_FILES } from '../../assets/themeFiles';
 import { useIsPremium } from '../../hooks/useStoreState';
 import { useGridLayout } from '../../hooks/useWindowLayout';
+import { joinParts } from '../../lib/text';
 import { BACKGROUNDS, isAssetLocked, type Background } from '../../lib/themes';
 import { spacing } from '../../theme';
 import { Badge } from '../ui/Badge';
@@ -34,9 +35,7 @@ export function BackgroundGrid({
         key={background.id}
         role="radio"
         aria-checked={isSelected}
-        aria-label={[background.name, isLocked && 'locked', isCurrent && 'in use']
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={joinParts([background.name, isLocked && 'locked', isCurrent && 'in use'])}
         source={THEME_FILES[background.thumbnailFile]}
         name={background.name}
         width={tileWidth}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Track } from '../../lib/themes';
+import { joinParts } from '../../lib/text';
+import { getTrackName, type Track } from '../../lib/themes';
 import { layout, sizes, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Badge, PremiumBadge } from '../ui/Badge';
@@ -29,7 +30,7 @@ export function TrackRow({
   onSelect,
   onTogglePreview,
 }: TrackRowProps) {
-  const name = track?.name ?? 'No music';
+  const name = getTrackName(track);
   return (
     <View style={styles.row}>
       {track ? (
@@ -48,7 +49,7 @@ export function TrackRow({
       <Touchable
         role="radio"
         aria-checked={isSelected}
-        aria-label={[name, isLocked && 'locked', isCurrent && 'in use'].filter(Boolean).join(', ')}
+        aria-label={joinParts([name, isLocked && 'locked', isCurrent && 'in use'])}
         onPress={onSelect}
         style={[layout.row, styles.choice]}
       >

@@ -3,6 +3,7 @@ import { Text, type TextProps } from 'react-native';
 import {
   colors,
   LIMITED_FONT_SCALE,
+  MAX_FONT_SCALE,
   textStyles,
   type ColorName,
   type TextVariant,
@@ -26,7 +27,9 @@ export function AppText({
   const textStyle = textStyles[variant];
   return (
     <Text
-      maxFontSizeMultiplier={textStyle.fontSize >= LARGE_FONT_SIZE ? LIMITED_FONT_SCALE : 2}
+      maxFontSizeMultiplier={
+        textStyle.fontSize >= LARGE_FONT_SIZE ? LIMITED_FONT_SCALE : MAX_FONT_SCALE
+      }
       style={[textStyle, { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
       {...textProps}
     />

@@ -3,15 +3,15 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Touchable, type TouchableProps } from './Touchable';
 import { colors, radius } from '../../theme';
 
-interface SelectionProps {
+interface TouchableCardProps extends TouchableProps {
   isHighlighted?: boolean;
 }
 
-export function Card({ isHighlighted, style, ...viewProps }: ViewProps & SelectionProps) {
-  return <View style={[styles.card, isHighlighted && styles.highlighted, style]} {...viewProps} />;
+export function Card({ style, ...viewProps }: ViewProps) {
+  return <View style={[styles.card, style]} {...viewProps} />;
 }
 
-export function TouchableCard({ isHighlighted, style, ...props }: TouchableProps & SelectionProps) {
+export function TouchableCard({ isHighlighted, style, ...props }: TouchableCardProps) {
   return <Touchable style={[styles.card, isHighlighted && styles.highlighted, style]} {...props} />;
 }
 

@@ -5,9 +5,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { useFeedbackStore } from '../../hooks/useStoreState';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { colors, layout, radius, spacing } from '../../theme';
-
-const MAX_DIALOG_WIDTH = 340;
+import { colors, layout, radius, sizes, spacing } from '../../theme';
 
 /**
  * Shows the dialog of the feedback store. It unmounts on an answer instead of fading out, because
@@ -33,7 +31,7 @@ export function DialogHost() {
       contentStyle={StyleSheet.flatten([
         styles.surface,
         styles.content,
-        { width: Math.min(contentWidth, MAX_DIALOG_WIDTH) },
+        { width: Math.min(contentWidth, sizes.maxPanelWidth) },
       ])}
     >
       <ScrollView style={{ maxHeight: windowHeight * 0.75 }}>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 
 interface EmptyStateProps {
   illustration: ReactNode;
@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingVertical: spacing.md,
   },
-  text: { width: '100%', maxWidth: 340, gap: spacing.sm },
+  text: { width: '100%', maxWidth: sizes.maxPanelWidth, gap: spacing.sm },
 });

@@ -11,7 +11,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { measureText, type TextRule } from '../../lib/forms';
-import { colors, layout, radius, sizes, spacing, textStyles } from '../../theme';
+import { colors, layout, MAX_FONT_SCALE, radius, sizes, spacing, textStyles } from '../../theme';
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends TextInputProps {
   control: Control<Values, unknown, Output>;
@@ -69,9 +69,10 @@ export function FormTextField<Values extends FieldValues, Output>({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textTertiary}
         cursorColor={colors.accent}
+        selectionColor={colors.selection}
         style={[styles.input, isFocused && styles.focused, error && styles.invalid, style]}
         {...inputProps}
       />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { goBack } from '../../hooks/usePlannerNavigation';
+import { goBack } from '../../hooks/navigation';
 import { layout, LIMITED_FONT_SCALE, sizes, spacing } from '../../theme';
 
 interface HeaderProps {
@@ -31,17 +31,6 @@ export function Header({ title, exit = 'back', onExit = goBack, trailing }: Head
   );
 }
 
-export function ScreenTitle({ title, subtitle }: { title: string; subtitle?: string }) {
-  return (
-    <View style={styles.title}>
-      <AppText role="heading" variant="screenTitle">
-        {title}
-      </AppText>
-      {subtitle !== undefined && <AppText color="textSecondary">{subtitle}</AppText>}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
@@ -51,5 +40,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   trailing: { minWidth: sizes.touchTarget },
-  title: { gap: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { layout } from '../../theme';
 
@@ -31,10 +32,13 @@ interface OverlayProps {
 /** An in-screen modal layer. iOS cannot present a native modal while another one is closing. */
 export function Overlay({ label, onClose, style, children }: OverlayProps) {
   useHardwareBack(onClose);
+  useAnnouncement(label);
   return (
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
+      collapsable={false}
       aria-label={label}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, style]}

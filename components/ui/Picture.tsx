@@ -1,6 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
 
-/** A decorative bundled image. */
+/** An image that screen readers skip: the control or text beside it carries the label. */
 export function Picture(imageProps: ImageProps) {
   return <Image aria-hidden alt="" cachePolicy="memory" {...imageProps} />;
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, radius } from '../../theme';
 
@@ -6,9 +6,10 @@ interface ProgressBarProps {
   label: string;
   value: number;
   maxValue: number;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function ProgressBar({ label, value, maxValue }: ProgressBarProps) {
+export function ProgressBar({ label, value, maxValue, style }: ProgressBarProps) {
   return (
     <View
       accessible
@@ -17,7 +18,7 @@ export function ProgressBar({ label, value, maxValue }: ProgressBarProps) {
       aria-valuemin={0}
       aria-valuemax={maxValue}
       aria-valuenow={value}
-      style={styles.track}
+      style={[styles.track, style]}
     >
       <View style={[styles.fill, { width: `${(100 * value) / Math.max(maxValue, 1)}%` }]} />
     </View>
@@ -25,6 +26,11 @@ export function ProgressBar({ label, value, maxValue }: ProgressBarProps) {
 }
 
 const styles = StyleSheet.create({
-  track: { flexGrow: 1, minWidth: 96, borderRadius: radius.pill, backgroundColor: colors.border },
-  fill: { height: 8, borderRadius: radius.pill, backgroundColor: colors.accent },
+  track: { height: 8, minWidth: 96, borderRadius: radius.pill, backgroundColor: colors.border },
+  fill: {
+    position: 'absolute',
+    height: '100%',
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
 });

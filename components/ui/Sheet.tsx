@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,7 +39,7 @@ export function Sheet({ title, onClose, variant = 'planner', children }: SheetPr
         <Touchable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
           style={[layout.fill, { minHeight: insets.top + spacing.sm }]}
         />
         <Animated.View style={[styles.sheet, isPlay && styles.playSheet, slideStyle]}>

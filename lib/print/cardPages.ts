@@ -1,3 +1,4 @@
+import { PHOTO_MISSING_MESSAGE } from '../eggLabels';
 import { computeCardLayout } from './cardLayout';
 import { escapeHtml, renderUserText } from './html';
 import {
@@ -10,7 +11,6 @@ import {
 import { CARDS_PER_ROW, estimateTextHeight, ROWS_PER_PAGE, splitIntoGroups } from './layout';
 import type { PrintableEgg, PrintableHunt } from './PrintableHunt';
 
-const MISSING_PHOTO_TEXT = 'Photo missing – retake in editor';
 const TURN_FONT_SIZES = [14, 12, 10];
 const TURN_MIN_FONT_SIZE = 8;
 const TURN_TEXT_BOX = { width: 92, height: 40 };
@@ -31,7 +31,7 @@ function renderTurn(hunterName: string | null): string {
 
 function renderCard({ position, clueText, photoUri, hint, hunterName }: CardEgg): string {
   const layout = computeCardLayout(clueText ?? '', hint);
-  let clue = `<p class="missing-photo">${MISSING_PHOTO_TEXT}</p>`;
+  let clue = `<p class="missing-photo">${PHOTO_MISSING_MESSAGE}</p>`;
   if (clueText !== null) {
     clue = renderUserText('clue', layout.clueText);
   } else if (photoUri !== null) {

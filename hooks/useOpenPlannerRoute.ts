@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 
 import { useGateStore } from './useStoreState';
-import { routes } from '../lib/routes';
 
 /** Returns a function that unlocks the planner's routes and opens one. Call it after the gate. */
 export function useOpenPlannerRoute() {
@@ -10,17 +9,4 @@ export function useOpenPlannerRoute() {
     setUnlocked(true);
     router.push(route);
   };
-}
-
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(routes.home);
-}
-
-export function goHome(): void {
-  router.dismissTo(routes.home);
-}
-
-export function openPremium(): void {
-  router.push(routes.premium);
 }
