@@ -1,4 +1,4 @@
-import { NotFoundScreen } from '../components/shell/ProblemScreen';
+import { NotFoundScreen } from '../components/shell/ErrorScreen';
 
 export default function NotFoundRoute() {
   return <NotFoundScreen subject="page" />;

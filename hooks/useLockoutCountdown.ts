@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useTimeout } from './useTimeout';
-import { getRemainingMs, limitLockout, type Lockout } from '../lib/lockout';
+import { getRemainingMs, clampLockout, type Lockout } from '../lib/lockout';
 
 const TICK_MS = 1000;
 
@@ -22,8 +22,8 @@ export function useLockoutCountdown(
   );
 
   useEffect(() => {
-    const limitedLockout = limitLockout(lockout, remainingMs, Date.now());
-    if (limitedLockout !== lockout) onLockoutChange(limitedLockout);
+    const clampedLockout = clampLockout(lockout, remainingMs, Date.now());
+    if (clampedLockout !== lockout) onLockoutChange(clampedLockout);
   }, [lockout, remainingMs, onLockoutChange]);
 
   return Math.ceil(remainingMs / 1000);

@@ -1,6 +1,6 @@
 import type { Hunt } from './hunt';
 import { resetHunt } from './huntProgress';
-import { assertCustomCluesFit, type EditContext } from './huntRules';
+import { assertCustomClueLimit, type EditContext } from './huntRules';
 import { MAX_HUNT_NAME_LENGTH } from './limits';
 import { reconcileHunt } from './reconcileHunt';
 import { truncateCodePoints } from './text';
@@ -22,7 +22,7 @@ export function duplicateHunt(
   copiedFileNames: Map<string, string>,
   context: EditContext,
 ): Hunt {
-  assertCustomCluesFit(hunt.customClues.length, context);
+  assertCustomClueLimit(hunt.customClues.length, context);
   const { now, createId } = context;
   const id = createId();
   const copiedClues = new Map(

@@ -1,5 +1,10 @@
 import type { Egg, Hunt } from './hunt';
-import { assertCustomCluesFit, assertEggFits, HuntRuleError, type EditContext } from './huntRules';
+import {
+  assertCustomClueLimit,
+  assertEggLimit,
+  HuntRuleError,
+  type EditContext,
+} from './huntRules';
 import { isRiddleAvailable, type LibraryRiddle } from './library';
 import { NO_LOCKOUT } from './lockout';
 import { reconcileHunt } from './reconcileHunt';
@@ -54,7 +59,7 @@ export function setHuntOptions(hunt: Hunt, options: Partial<HuntOptions>): Hunt 
 type NewEggFields = Pick<Egg, 'clueType'> & Partial<Egg>;
 
 function appendEgg(hunt: Hunt, fields: NewEggFields, context: EditContext): Hunt {
-  assertEggFits(hunt);
+  assertEggLimit(hunt);
   const egg: Egg = {
     id: context.createId(),
     huntId: hunt.id,
@@ -74,7 +79,7 @@ function appendEgg(hunt: Hunt, fields: NewEggFields, context: EditContext): Hunt
 }
 
 function appendCustomEgg(hunt: Hunt, fields: NewEggFields, context: EditContext): Hunt {
-  assertCustomCluesFit(1, context);
+  assertCustomClueLimit(1, context);
   const customClueId = context.createId();
   const type = fields.clueType === 'customPhoto' ? 'photo' : 'text';
   const customClues = hunt.customClues.concat({ id: customClueId, type, createdAt: context.now });

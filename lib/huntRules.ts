@@ -31,10 +31,10 @@ export function canAddCustomClues(
   return isPremium || addedCount === 0 || customClueCount + addedCount <= FREE_CUSTOM_CLUE_LIMIT;
 }
 
-export function assertCustomCluesFit(addedCount: number, context: EditContext): void {
+export function assertCustomClueLimit(addedCount: number, context: EditContext): void {
   if (!canAddCustomClues(addedCount, context)) throw new HuntRuleError('customClueLimit');
 }
 
-export function assertEggFits(hunt: Hunt): void {
+export function assertEggLimit(hunt: Hunt): void {
   if (hunt.eggs.length >= MAX_EGG_COUNT) throw new HuntRuleError('eggLimit');
 }

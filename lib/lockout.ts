@@ -27,7 +27,7 @@ export function getRemainingMs(lockout: Lockout, maxRemainingMs: number, nowMs: 
 }
 
 /** Ends the lockout at `remainingMs` 0, and moves a deadline that a clock change made too late. */
-export function limitLockout(lockout: Lockout, remainingMs: number, nowMs: number): Lockout {
+export function clampLockout(lockout: Lockout, remainingMs: number, nowMs: number): Lockout {
   if (remainingMs === 0 || lockout.lockedUntil === null) return NO_LOCKOUT;
   const lockedUntil = nowMs + remainingMs;
   const isTooLate = lockout.lockedUntil > lockedUntil + CLOCK_TOLERANCE_MS;

@@ -19,7 +19,7 @@ export interface GateState {
   /** Calls `onPass` after the passcode is entered, or after the adult check when none is set. */
   requireAdult(onPass: () => void): void;
   /** Shows the gate over an unlocked planner screen, which stays mounted. */
-  coverPlanner(): void;
+  showPlannerGate(): void;
   passGate(): void;
   dismissGate(): void;
   /** Marks a permission prompt or store sheet as open until the returned function is called. */
@@ -47,7 +47,7 @@ export function createGateStore(settings: StoreApi<SettingsState>) {
       set({ request: { challenge, isDismissible: true, onPass } });
     },
 
-    coverPlanner() {
+    showPlannerGate() {
       if (!hasPasscode() || !get().isUnlocked) return;
       set({ request: { challenge: 'passcode', isDismissible: false, onPass: () => {} } });
     },

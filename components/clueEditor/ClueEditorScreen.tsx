@@ -14,7 +14,7 @@ import { useFeedbackStore } from '../../hooks/useStoreState';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { toClueDraft } from '../../lib/forms';
 import { removeEgg, switchRiddle, updateEgg, type ClueFields } from '../../lib/huntEdits';
-import type { LibraryRiddle } from '../../lib/library';
+import { getLocationRiddles, type LibraryRiddle } from '../../lib/library';
 import { getHuntRoutes } from '../../lib/routes';
 import { layout } from '../../theme';
 import type { EggScreenProps } from '../shell/HuntRoute';
@@ -28,8 +28,10 @@ export function ClueEditorScreen({ hunt, egg }: EggScreenProps) {
   const showDialog = useFeedbackStore((state) => state.showDialog);
   const [isSwitchingRiddle, setIsSwitchingRiddle] = useState(false);
   const [selectedRiddle, setSelectedRiddle] = useState<LibraryRiddle | null>(null);
-  const selectedRiddleId = selectedRiddle?.id ?? egg.libraryRiddleId;
-  const { control, handleSubmit, reset, setValue } = useClueForm(egg.clueType, toClueDraft(egg));
+  const { control, getValues, handleSubmit, reset, setValue } = useClueForm(
+    egg.clueType,
+    toClueDraft(egg),
+  );
   const allowLeaving = useUnsavedChangesGuard(useHasClueChanges(control, toClueDraft(egg)));
 
   function saveFields(fields: ClueFields): boolean {
@@ -57,10 +59,12 @@ export function ClueEditorScreen({ hunt, egg }: EggScreenProps) {
 
   function selectRiddle(riddle: LibraryRiddle) {
     setIsSwitchingRiddle(false);
-    if (riddle.id === selectedRiddleId) return;
-    setSelectedRiddle(riddle);
+    setSelectedRiddle(riddle.id === egg.libraryRiddleId ? null : riddle);
     setValue('text', riddle.text);
-    setValue('hint', riddle.hint, { shouldValidate: true });
+    const hasLibraryHint = getLocationRiddles(riddle.locationId).some(
+      ({ hint }) => hint === getValues('hint'),
+    );
+    if (hasLibraryHint) setValue('hint', riddle.hint);
   }
 
   function confirmDeletion() {
@@ -78,7 +82,7 @@ export function ClueEditorScreen({ hunt, egg }: EggScreenProps) {
   const riddleSheet = isSwitchingRiddle && egg.locationId !== null && (
     <RiddleSwitchSheet
       locationId={egg.locationId}
-      selectedRiddleId={selectedRiddleId}
+      selectedRiddleId={selectedRiddle?.id ?? egg.libraryRiddleId}
       onSelect={selectRiddle}
       onClose={() => setIsSwitchingRiddle(false)}
     />

@@ -5,8 +5,8 @@ import { LOCATION_IMAGES } from '../../assets/locationImages';
 import { useIsPremium } from '../../hooks/useStoreState';
 import { findLocation, getLocationRiddles, isLocationLocked, ROOM_NAMES } from '../../lib/library';
 import { getHuntRoutes, getPremiumRoute } from '../../lib/routes';
+import { NotFoundScreen } from '../shell/ErrorScreen';
 import type { HuntScreenProps } from '../shell/HuntRoute';
-import { NotFoundScreen } from '../shell/ProblemScreen';
 import { Thumbnail } from '../ui/Thumbnail';
 
 export function LocationScreen({ hunt }: HuntScreenProps) {

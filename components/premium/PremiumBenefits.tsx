@@ -19,7 +19,7 @@ export function PremiumBenefits() {
         <Thumbnail source={LOCATION_IMAGES.sofa} size={PICTURE_SIZE} />
         <RowText
           title={`${LOCATIONS.length} hiding spots, ${RIDDLES.length} riddles`}
-          subtitle={`${AGE_RANGES.length} for each spot, from age 3 to 10 and up`}
+          subtitle={`${AGE_RANGES.length} per spot, for ages 3 to 10+`}
         />
       </View>
       <View style={layout.row}>
@@ -33,7 +33,7 @@ export function PremiumBenefits() {
         />
         <RowText
           title="Every background and tune"
-          subtitle={`${BACKGROUNDS.length} scenes and ${TRACKS.length} tunes to dress up each hunt`}
+          subtitle={`${BACKGROUNDS.length} scenes and ${TRACKS.length} tunes`}
         />
       </View>
     </>

@@ -16,7 +16,7 @@ import { ToastHost } from '../ui/ToastHost';
 /** The providers, and the layers that can appear above any screen. */
 export function AppFrame({ children }: { children: ReactNode }) {
   const gateRequest = useGateStore((state) => state.request);
-  const coverPlanner = useGateStore((state) => state.coverPlanner);
+  const showPlannerGate = useGateStore((state) => state.showPlannerGate);
   const hideDialog = useFeedbackStore((state) => state.hideDialog);
   const hasFailedWrite = useWriteQueueStore((state) => state.hasFailedWrite);
 
@@ -24,7 +24,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
   useBackgroundTimeout(() => {
     // A dialog is a native modal, so it would stay pressable above the gate.
     hideDialog();
-    coverPlanner();
+    showPlannerGate();
   });
 
   return (

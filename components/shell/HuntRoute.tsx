@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType } from 'react';
 
-import { NotFoundScreen } from './ProblemScreen';
+import { NotFoundScreen } from './ErrorScreen';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import { useHuntsStore } from '../../hooks/useStoreState';
 import type { Egg, Hunt } from '../../lib/hunt';

@@ -1,4 +1,4 @@
-import { ProblemScreen } from './ProblemScreen';
+import { ErrorScreen } from './ErrorScreen';
 import { useActiveHuntId, useGateStore, useSettingsStore } from '../../hooks/useStoreState';
 import { Button } from '../ui/Button';
 
@@ -14,7 +14,7 @@ export function RenderErrorScreen({ onRetry }: { onRetry: () => void }) {
   }
 
   return (
-    <ProblemScreen
+    <ErrorScreen
       title="Something went wrong"
       message="Your saved hunts are safe."
       actionLabel="Try again"
@@ -23,6 +23,6 @@ export function RenderErrorScreen({ onRetry }: { onRetry: () => void }) {
       {isPlaying && (
         <Button variant="text" label="Go to your hunts" onPress={() => requirePasscode(exitPlay)} />
       )}
-    </ProblemScreen>
+    </ErrorScreen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ProblemScreen } from './ProblemScreen';
+import { ErrorScreen } from './ErrorScreen';
 import { UnreadableSettingsScreen } from './UnreadableSettingsScreen';
 import { useStartup } from '../../hooks/useStartup';
 import { useSettingsStore } from '../../hooks/useStoreState';
@@ -13,7 +13,7 @@ export function StartupBoundary({ children }: { children: ReactNode }) {
   if (status === 'loading') return null;
   if (status === 'failed') {
     return (
-      <ProblemScreen
+      <ErrorScreen
         title="Your hunts didn’t load"
         message="The phone’s storage didn’t answer. Nothing has been changed."
         actionLabel="Try again"

@@ -1,4 +1,4 @@
-import { ProblemScreen } from './ProblemScreen';
+import { ErrorScreen } from './ErrorScreen';
 import { useGateStore, useSettingsStore } from '../../hooks/useStoreState';
 import type { ParseFailure } from '../../lib/storedValues';
 
@@ -13,7 +13,7 @@ export function UnreadableSettingsScreen({ failure }: { failure: ParseFailure })
   const requireAdult = useGateStore((state) => state.requireAdult);
   const resetSettings = useSettingsStore((state) => state.resetSettings);
   return (
-    <ProblemScreen
+    <ErrorScreen
       title="Settings can’t be read"
       message={MESSAGES[failure]}
       actionLabel="Reset settings"

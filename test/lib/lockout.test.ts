@@ -1,6 +1,6 @@
 import {
   getRemainingMs,
-  limitLockout,
+  clampLockout,
   NO_LOCKOUT,
   PASSCODE_LOCKOUT_DURATION_MS,
   PIN_LOCKOUT_DURATION_MS,
@@ -21,7 +21,7 @@ describe.each([
       initialLockout,
     );
   const getWaitMs = (lockout, nowMs = NOW_MS) => getRemainingMs(lockout, durationMs, nowMs);
-  const updateLockout = (lockout, nowMs) => limitLockout(lockout, getWaitMs(lockout, nowMs), nowMs);
+  const updateLockout = (lockout, nowMs) => clampLockout(lockout, getWaitMs(lockout, nowMs), nowMs);
   const activeLockout = failAttempts(5);
 
   it('has no wait after 4 failed attempts', () => {

@@ -31,7 +31,7 @@ export async function suspendApp(durationMs) {
   await setAppState('active');
 }
 
-/** Sends responder events, so that Pressable's own timer decides whether it is a long press. */
+/** Sends responder events, so that the button's own timer decides whether the hold is complete. */
 export async function holdAdultCheckButton(durationMs = 3200, whileHeld = () => {}) {
   const button = screen.getByRole('button', { name: /Hold for 3 seconds/ });
   const event = {

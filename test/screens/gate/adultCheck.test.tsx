@@ -135,3 +135,11 @@ describe('the correct answer', () => {
     expect(screen.getByText('Set passcode')).toBeOnTheScreen();
   });
 });
+
+test('the adult check leads back to the passcode', async () => {
+  await tap('Forgot passcode?');
+  await tap('I remember the passcode');
+  await enterCode(PASSCODE);
+
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+});

@@ -142,3 +142,19 @@ test('a long inactive state, as under an iOS prompt, does not lock', async () =>
 
   expect(queryGate()).toBeNull();
 });
+
+describe('the app switcher', () => {
+  test('shows a cover in place of an unlocked planner screen', async () => {
+    await launchAndUnlock('Settings');
+    await setAppState('inactive');
+
+    expect(screen.getByTestId('app-switcher-cover')).toBeOnTheScreen();
+  });
+
+  test('has its cover removed on return', async () => {
+    await launchAndUnlock('Settings');
+    await suspendApp(1000);
+
+    expect(screen.queryByTestId('app-switcher-cover')).toBeNull();
+  });
+});

@@ -206,6 +206,14 @@ describe('a library egg', () => {
     expect(screen.getByLabelText('Hint')).toHaveDisplayValue('Next to the jam');
   });
 
+  test('keeps an edited hint when the riddle is switched', async () => {
+    await launchClueEditor({ ...egg, hint: 'Next to the jam' }, { settings: PREMIUM });
+
+    await chooseRiddle('Ages 7–9');
+
+    expect(screen.getByLabelText('Hint')).toHaveDisplayValue('Next to the jam');
+  });
+
   test('offers a Premium riddle to a free user only after a purchase', async () => {
     await launchClueEditor(egg);
     await tap('Change riddle');

@@ -25,6 +25,13 @@ describe('the celebration', () => {
     expect(screen.getByText('1 egg. Happy Easter!')).toBeOnTheScreen();
   });
 
+  test('has a mute button', async () => {
+    const { huntStore } = await launchPlay({ foundCount: 3 });
+    await tap('Mute sound');
+
+    expect(huntStore.getStoredSettings().soundOn).toBe(false);
+  });
+
   test('leads back to Home', async () => {
     await launchPlay({ foundCount: 3 });
     await tap('Back');

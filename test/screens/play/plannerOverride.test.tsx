@@ -136,3 +136,12 @@ describe('putting an egg back', () => {
     expect(screen.queryByText(/Put back/)).toBeNull();
   });
 });
+
+test('grown-up help shows the location without the PIN', async () => {
+  await launchGuardedPlay();
+  await openOverride();
+  await tap(/^Show where egg 2 is/);
+
+  expect(screen.getByText('Behind the yoghurt')).toBeOnTheScreen();
+  expect(getRenderedText()).not.toContain('2468');
+});

@@ -132,3 +132,12 @@ describe('with a passcode', () => {
     expect(getStoredPasscode()).toBe(PASSCODE);
   });
 });
+
+test('a new passcode that equals an egg PIN gets a warning', async () => {
+  await launchWith({ hunts: [buildHunt({ eggs: [{ text: 'Clue', pin: NEW_PASSCODE }] })] });
+  await tap('Settings');
+  await tap(/^Set passcode/);
+  await enterCode(NEW_PASSCODE);
+
+  expect(screen.getByText('This is also an egg’s PIN')).toBeOnTheScreen();
+});

@@ -8,7 +8,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { RabbitPortrait } from '../ui/RabbitPortrait';
 import { Screen, ScreenScrollView } from '../ui/Screen';
 
-interface ProblemScreenProps {
+interface ErrorScreenProps {
   title: string;
   message: string;
   actionLabel: string;
@@ -16,13 +16,7 @@ interface ProblemScreenProps {
   children?: ReactNode;
 }
 
-export function ProblemScreen({
-  title,
-  message,
-  actionLabel,
-  onAction,
-  children,
-}: ProblemScreenProps) {
+export function ErrorScreen({ title, message, actionLabel, onAction, children }: ErrorScreenProps) {
   return (
     <Screen>
       <ScreenScrollView>
@@ -43,7 +37,7 @@ export function ProblemScreen({
 
 export function NotFoundScreen({ subject }: { subject: 'page' | 'hunt' | 'egg' | 'hiding spot' }) {
   return (
-    <ProblemScreen
+    <ErrorScreen
       title="Nothing hiding here"
       message={`We looked everywhere, but couldn’t find that ${subject}.`}
       actionLabel="Go to your hunts"
