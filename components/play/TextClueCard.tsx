@@ -5,11 +5,12 @@ import { PlayCard } from './PlayCard';
 import { ILLUSTRATIONS } from '../../assets/illustrations';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { getClueFontSize } from '../../lib/clueFontSize';
-import { MAX_FONT_SCALE, radius, spacing, textStyles } from '../../theme';
+import { radius, spacing, textStyles } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Picture } from '../ui/Picture';
 
-const TABLET_FONT_SIZE = 38;
+/** The size on a tablet, and the limit of system text scaling on a phone. */
+const LARGEST_FONT_SIZE = 38;
 const LINE_HEIGHT_RATIO = textStyles.clue.lineHeight / textStyles.clue.fontSize;
 
 interface TextClueCardProps {
@@ -19,10 +20,10 @@ interface TextClueCardProps {
 }
 
 export function TextClueCard({ text, turnLabel, hint }: TextClueCardProps) {
-  const { contentWidth, isCompact, isWide } = useWindowLayout();
+  const { contentWidth, isCompact, isNarrow, isWide } = useWindowLayout();
   const scrollRef = useRef<ScrollView>(null);
   const padding = isCompact ? spacing.md : spacing.lg;
-  const maxFontSize = isWide ? TABLET_FONT_SIZE : textStyles.clue.fontSize;
+  const maxFontSize = isWide ? LARGEST_FONT_SIZE : textStyles.clue.fontSize;
   const fontSize = getClueFontSize(text, contentWidth - 2 * padding, maxFontSize);
   const [hintOffset, setHintOffset] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
@@ -36,7 +37,9 @@ export function TextClueCard({ text, turnLabel, hint }: TextClueCardProps) {
   return (
     <View style={styles.area}>
       <View style={styles.topSpace} />
-      {!isCompact && <Picture source={ILLUSTRATIONS.rabbitPeeking} style={styles.rabbit} />}
+      {!isCompact && !isNarrow && (
+        <Picture source={ILLUSTRATIONS.rabbitPeeking} style={styles.rabbit} />
+      )}
       <PlayCard style={styles.card}>
         <ScrollView
           ref={scrollRef}
@@ -55,7 +58,7 @@ export function TextClueCard({ text, turnLabel, hint }: TextClueCardProps) {
             variant="clue"
             color="playText"
             isCentered
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={LARGEST_FONT_SIZE / fontSize}
             style={{ fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) }}
           >
             {text}

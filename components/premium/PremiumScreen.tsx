@@ -23,8 +23,10 @@ export function PremiumScreen() {
   const loadPrice = usePurchaseStore((state) => state.loadPrice);
   const clearNotice = usePurchaseStore((state) => state.clearNotice);
   const insets = useSafeAreaInsets();
-  const { windowHeight, isCompact, isWide } = useWindowLayout();
-  const heroHeight = windowHeight * (isCompact ? 0.24 : isWide ? 0.5 : 0.4);
+  const { windowHeight, isCompact, isNarrow, isWide } = useWindowLayout();
+  const needsScrolling = isCompact || isNarrow;
+  const fullHeroRatio = isWide ? 0.5 : 0.4;
+  const heroHeight = windowHeight * (needsScrolling ? 0.24 : fullHeroRatio);
 
   const loadOffer = useEffectEvent(() => (isPremium ? clearNotice() : void loadPrice()));
   useEffect(() => {
@@ -54,7 +56,7 @@ export function PremiumScreen() {
         style={[
           layout.content,
           styles.actions,
-          isCompact && styles.divider,
+          needsScrolling && styles.divider,
           { paddingBottom: insets.bottom + spacing.md },
         ]}
       >

@@ -23,6 +23,7 @@ export function PurchasesSection() {
 
   return (
     <Section label="Purchases">
+      {isFocused && <PurchaseNoticeBanner />}
       <RowGroup>
         <Row
           title="Premium"
@@ -45,7 +46,6 @@ export function PurchasesSection() {
           onPress={() => void restorePremium()}
         />
       </RowGroup>
-      {isFocused && <PurchaseNoticeBanner />}
     </Section>
   );
 }

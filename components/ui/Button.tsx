@@ -5,6 +5,9 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { colors, layout, radius, sizes, spacing, type ColorName } from '../../theme';
 
+/** Two buttons still fit side by side on one line each. */
+const MAX_LABEL_SCALE = 1.5;
+
 const VARIANTS = {
   primary: { surface: 'filled', text: 'textInverse' },
   secondary: { surface: 'outlined', text: 'textPrimary' },
@@ -52,6 +55,7 @@ export function Button({
         variant={isPlain ? 'bodyStrong' : 'button'}
         color={textColor}
         isCentered
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
         style={layout.shrink}
       >
         {label}

@@ -16,7 +16,7 @@ export function SaveFailureNotice() {
         tone="danger"
         icon="alert-circle"
         message={SAVE_FAILURE_MESSAGE}
-        isSilent
+        isPinned
         detail="The phone may be out of space."
         action={{ label: 'Try again', onPress: () => void retryWrites() }}
       />
