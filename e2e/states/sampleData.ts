@@ -67,7 +67,7 @@ export const TWO_HUNTERS = [
   { name: 'Leo', color: 'teal' },
 ];
 
-export const SIX_HUNTERS = [
+const SIX_HUNTERS = [
   repeatText(UNBROKEN_WORD, MAX_HUNTER_NAME_LENGTH),
   'Maximilian Alexander',
   'Zoë 🐣',
