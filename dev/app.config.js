@@ -1,7 +1,7 @@
 const { expo } = require('../app.json');
 
 // Native settings come from the development build, which is made from the root config.
-const { name, slug, scheme, version, orientation, userInterfaceStyle } = expo;
+const { name, slug, scheme, version, orientation, userInterfaceStyle, experiments } = expo;
 
 module.exports = {
   name,
@@ -10,6 +10,7 @@ module.exports = {
   version,
   orientation,
   userInterfaceStyle,
+  experiments,
   platforms: [...expo.platforms, 'web'],
   web: { favicon: '../assets/images/icon/icon.png' },
   extra: { router: { sitemap: false } },

@@ -7,6 +7,7 @@ import { DRAG_DELAY_MS, EggCard } from './EggCard';
 import { EmptyHunt } from './EmptyHunt';
 import { HuntOverview } from './HuntOverview';
 import { PasscodeSuggestion } from './PasscodeSuggestion';
+import { useDragWindowSize } from '../../hooks/useDragWindowSize';
 import { useEditHunt } from '../../hooks/useEditHunt';
 import { DROP_ANIMATION_MS, useReorderHandlers } from '../../hooks/useReorderHandlers';
 import type { Hunt } from '../../lib/hunt';
@@ -20,14 +21,16 @@ const CELL_ANIMATIONS = { opacity: 1 };
 export function EggList({ hunt }: { hunt: Hunt }) {
   const editHunt = useEditHunt(hunt.id);
   const [panGesture] = useState(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS));
+  const { windowSize, onDragStart, onIndexChange, resetWindowSize } = useDragWindowSize();
   const eggCount = hunt.eggs.length;
 
   const handleMove = useCallback(
     (fromIndex: number, toIndex: number) => {
       editHunt((current) => moveEgg(current, fromIndex, toIndex));
+      resetWindowSize();
       AccessibilityInfo.announceForAccessibility(`Now egg ${toIndex + 1}`);
     },
-    [editHunt],
+    [editHunt, resetWindowSize],
   );
   const { keyRevision, onDragEnd, onReorder } = useReorderHandlers(handleMove);
 
@@ -39,6 +42,8 @@ export function EggList({ hunt }: { hunt: Hunt }) {
       renderItem={({ item }) => (
         <EggCard egg={item} isLast={item.position === eggCount} onMove={handleMove} />
       )}
+      onDragStart={onDragStart}
+      onIndexChange={onIndexChange}
       onDragEnd={onDragEnd}
       onReorder={onReorder}
       animationDuration={DROP_ANIMATION_MS}
@@ -46,7 +51,7 @@ export function EggList({ hunt }: { hunt: Hunt }) {
       cellAnimations={CELL_ANIMATIONS}
       shouldUpdateActiveItem
       initialNumToRender={8}
-      windowSize={5}
+      windowSize={windowSize}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={<HuntOverview hunt={hunt} />}

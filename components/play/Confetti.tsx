@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -19,7 +20,9 @@ interface ConfettiProps {
 }
 
 export function Confetti({ motion, progress }: ConfettiProps) {
-  if (useReducedMotion()) return null;
+  // The pieces mount after the first frame, so they do not delay the response to a tap.
+  const isAfterFirstFrame = useDeferredValue(true, false);
+  if (useReducedMotion() || !isAfterFirstFrame) return null;
   return (
     <View style={[layout.decoration, motion === 'burst' && layout.center]}>
       {Array.from({ length: PIECE_COUNTS[motion] }, (_, index) => (

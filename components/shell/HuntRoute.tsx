@@ -1,5 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ComponentType } from 'react';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useDeferredValue, type ComponentType } from 'react';
 
 import { NotFoundScreen } from './ErrorScreen';
 import { useLastDefined } from '../../hooks/useLastDefined';
@@ -17,7 +17,10 @@ export interface EggScreenProps extends HuntScreenProps {
 
 function useRouteHunt(): Hunt | undefined {
   const { huntId } = useLocalSearchParams<{ huntId: string }>();
-  return useLastDefined(useHuntsStore((state) => state.hunts.get(huntId)));
+  const hunt = useLastDefined(useHuntsStore((state) => state.hunts.get(huntId)));
+  // Covered screens stay mounted. They render a change after the focused screen has shown it.
+  const deferredHunt = useDeferredValue(hunt);
+  return useIsFocused() ? hunt : deferredHunt;
 }
 
 /** Renders `screen` with the hunt that the route's `huntId` names. */

@@ -7,6 +7,8 @@ import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 import { colors, layout, spacing, type ColorName } from '../../theme';
 
+const CHEVRON = <Icon name="chevron-forward" color="textTertiary" />;
+
 interface RowTextProps {
   title: string;
   subtitle?: string;
@@ -39,7 +41,7 @@ export function Row({
   subtitle,
   titleColor,
   leading,
-  trailing = <Icon name="chevron-forward" color="textTertiary" />,
+  trailing = CHEVRON,
   style,
   ...touchableProps
 }: RowProps) {

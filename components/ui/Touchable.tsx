@@ -11,21 +11,25 @@ const DOUBLE_TAP_INTERVAL_MS = 400;
 const DOUBLE_TAP_RADIUS = 32;
 
 // Shared by all controls, because the second tap often lands on the screen that the first opened.
-let previousTap = { timeMs: 0, pageX: 0, pageY: 0 };
+let previousTap = { timeMs: 0, pageX: 0, pageY: 0, allowsRepeat: false };
 
-/** Returns whether the tap repeats the previous one. */
-function recordTap({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean {
+/** Records the tap and returns whether it acts. A double tap acts only between repeatable controls. */
+function acceptTap(
+  { nativeEvent: { pageX, pageY } }: GestureResponderEvent,
+  isRepeatable: boolean,
+) {
   const timeMs = Date.now();
   const isDoubleTap =
     Math.abs(timeMs - previousTap.timeMs) < DOUBLE_TAP_INTERVAL_MS &&
     Math.hypot(pageX - previousTap.pageX, pageY - previousTap.pageY) < DOUBLE_TAP_RADIUS;
-  previousTap = { timeMs, pageX, pageY };
-  return isDoubleTap;
+  const isAccepted = !isDoubleTap || (isRepeatable && previousTap.allowsRepeat);
+  previousTap = { timeMs, pageX, pageY, allowsRepeat: isRepeatable && isAccepted };
+  return isAccepted;
 }
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress?: () => void;
-  /** Accepts the second tap of a double tap, as a key or a stepper must. */
+  /** Accepts quickly repeated taps, as a key or a stepper must. */
   isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   pressedStyle?: StyleProp<ViewStyle>;
@@ -40,8 +44,7 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps) {
   function handlePress(event: GestureResponderEvent) {
-    const isDoubleTap = recordTap(event);
-    if (isRepeatable || !isDoubleTap) onPress?.();
+    if (acceptTap(event, isRepeatable)) onPress?.();
   }
 
   return (

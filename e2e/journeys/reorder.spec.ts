@@ -53,6 +53,18 @@ test('a card held at the bottom edge scrolls a long list', async ({ app, page })
   await expect.poll(getDroppedPosition).toBeGreaterThan(25);
 });
 
+test('a card stays visible while it is dragged far from its position', async ({ app, page }) => {
+  await openEditor(app, 50);
+  const listBox = await page.getByTestId('egg-list').boundingBox();
+  const card = app.getControl(/^Egg 10: /);
+  await card.scrollIntoViewIfNeeded();
+
+  await moveCard(createMousePointer(page), card, listBox.y + listBox.height - 10);
+  await expect(app.getControl(/^Egg 50: /)).toBeInViewport({ timeout: 40_000 });
+
+  await expect(card).toBeInViewport();
+});
+
 test.describe('on a touchscreen', () => {
   test.use({ hasTouch: true, isMobile: true });
 

@@ -55,14 +55,8 @@ export class AppDriver {
     await this.#activate(this.getControl(name, role), (control) => control.dblclick({ delay: 30 }));
   }
 
-  /** Keypad keys accept repeated taps, so they need no delay. */
   async enterCode(code) {
-    for (const digit of code) {
-      const key = this.getControl(digit);
-      const center = await getCenter(key);
-      await key.click();
-      this.#previousTap = { ...center, timeMs: performance.now() };
-    }
+    for (const digit of code) await this.tap(digit);
   }
 
   /** Waits only when the app would take this tap for the second half of a double tap. */

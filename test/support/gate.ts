@@ -3,7 +3,7 @@ import { fireEvent } from 'expo-router/testing-library';
 import { advanceTime, enterCode, screen, setAppState } from './app';
 
 export const PASSCODE = '1234';
-export const INCORRECT_CODE = '9999';
+const INCORRECT_CODE = '9999';
 export const SUM_PATTERN = /^(\d+) × (\d+) \+ (\d+)$/;
 
 export function queryGate() {

@@ -6,7 +6,7 @@ import { screen, tap } from '../../support/app';
 import { PASSCODE } from '../../support/gate';
 import { launchPlay } from '../../support/play';
 
-jest.mock('../../../assets/themeFiles', () => require('../../support/namedAssets'));
+jest.mock('../../../assets/themeFiles', () => require('../../mocks/namedAssets'));
 
 const MEADOW_FILE = 'images/backgrounds/meadow.webp';
 

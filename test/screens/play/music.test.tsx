@@ -5,8 +5,8 @@ import { buildHunt } from '../../support/builders';
 import { suspendApp } from '../../support/gate';
 import { findCurrentEgg, FOUND_ANIMATION_MS, launchPlay, TEXT_EGGS } from '../../support/play';
 
-jest.mock('../../../assets/themeFiles', () => require('../../support/namedAssets'));
-jest.mock('../../../assets/soundEffects', () => require('../../support/namedAssets'));
+jest.mock('../../../assets/themeFiles', () => require('../../mocks/namedAssets'));
+jest.mock('../../../assets/soundEffects', () => require('../../mocks/namedAssets'));
 
 const DEFAULT_TRACK = 'audio/morning-hop.m4a';
 

@@ -7,8 +7,8 @@ import { suspendApp } from '../../support/gate';
 import { openRoute } from '../../support/navigation';
 import { TEXT_EGGS } from '../../support/play';
 
-jest.mock('../../../assets/themeFiles', () => require('../../support/namedAssets'));
-jest.mock('../../../assets/soundEffects', () => require('../../support/namedAssets'));
+jest.mock('../../../assets/themeFiles', () => require('../../mocks/namedAssets'));
+jest.mock('../../../assets/soundEffects', () => require('../../mocks/namedAssets'));
 
 const TIPTOE_TRACK = 'audio/tiptoe.m4a';
 

@@ -69,6 +69,13 @@ describe('the PIN pad', () => {
     expect(getFoundFlags(services)).toEqual([true, false]);
   });
 
+  test('gets no digit from a double tap on Found it!', async () => {
+    await launchPlay({ eggs: [{ text: 'Clue', pin: PIN }] });
+    await doubleTap('Found it!', '0');
+
+    expect(screen.getByLabelText('0 of 4 digits entered')).toBeOnTheScreen();
+  });
+
   test('does not hit Undo with a double tap on the last digit', async () => {
     const services = await openPinPad();
     await enterCode('246');
