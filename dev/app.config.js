@@ -12,6 +12,5 @@ module.exports = {
   userInterfaceStyle,
   experiments,
   platforms: [...expo.platforms, 'web'],
-  web: { favicon: '../assets/images/icon/icon.png' },
   extra: { router: { sitemap: false } },
 };

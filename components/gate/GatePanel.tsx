@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { sizes, spacing } from '../../theme';
-import { AppText } from '../ui/AppText';
+import { spacing } from '../../theme';
+import { CenteredHeading } from '../ui/CenteredHeading';
 import { RabbitPortrait } from '../ui/RabbitPortrait';
 import { useScrollContentStyle } from '../ui/Screen';
 
@@ -19,14 +19,7 @@ export function GatePanel({ title, message, children }: GatePanelProps) {
   return (
     <ScrollView contentContainerStyle={[contentStyle, styles.content]}>
       {!isCompact && <RabbitPortrait size={116} />}
-      <View style={styles.text}>
-        <AppText role="heading" variant="screenTitle" isCentered>
-          {title}
-        </AppText>
-        <AppText color="textSecondary" isCentered>
-          {message}
-        </AppText>
-      </View>
+      <CenteredHeading title={title} message={message} />
       {children}
     </ScrollView>
   );
@@ -34,5 +27,4 @@ export function GatePanel({ title, message, children }: GatePanelProps) {
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
-  text: { width: '100%', maxWidth: sizes.maxPanelWidth, gap: spacing.xs },
 });

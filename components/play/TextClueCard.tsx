@@ -5,7 +5,7 @@ import { PlayCard } from './PlayCard';
 import { ILLUSTRATIONS } from '../../assets/illustrations';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { getClueFontSize } from '../../lib/clueFontSize';
-import { radius, spacing, textStyles } from '../../theme';
+import { spacing, textStyles } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Picture } from '../ui/Picture';
 
@@ -50,7 +50,7 @@ export function TextClueCard({ text, turnLabel, hint }: TextClueCardProps) {
           style={styles.scroller}
           contentContainerStyle={[
             styles.content,
-            { paddingHorizontal: padding, paddingVertical: padding + spacing.sm },
+            { paddingHorizontal: padding, paddingVertical: padding - spacing.xs },
           ]}
         >
           {turnLabel}
@@ -78,7 +78,8 @@ const styles = StyleSheet.create({
   topSpace: { flex: 1 },
   bottomSpace: { flex: 4 },
   rabbit: { zIndex: 1, alignSelf: 'center', width: 106, height: 104, marginBottom: -11 },
-  card: { flexShrink: 1 },
-  scroller: { flexGrow: 0, borderRadius: radius.play },
+  // The padding keeps scrolled text clear of the rabbit's paws.
+  card: { flexShrink: 1, paddingVertical: spacing.md },
+  scroller: { flexGrow: 0 },
   content: { gap: spacing.md },
 });

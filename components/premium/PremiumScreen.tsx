@@ -39,7 +39,11 @@ export function PremiumScreen() {
   return (
     <View style={styles.screen}>
       <ScrollView tabIndex={0} bounces={false}>
-        <Picture source={ILLUSTRATIONS.premiumHero} style={{ height: heroHeight }} />
+        <Picture
+          source={ILLUSTRATIONS.premiumHero}
+          contentPosition={{ top: '35%', left: '50%' }}
+          style={{ height: heroHeight }}
+        />
         <View style={styles.panel}>
           <View style={[layout.content, styles.offer]}>
             <View style={styles.heading}>

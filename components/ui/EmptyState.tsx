@@ -1,30 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { sizes, spacing } from '../../theme';
+import { CenteredHeading, type CenteredHeadingProps } from './CenteredHeading';
+import { spacing } from '../../theme';
 
-interface EmptyStateProps {
+interface EmptyStateProps extends CenteredHeadingProps {
   illustration: ReactNode;
-  title: string;
-  message: string;
-  /** A section title, for a state inside a screen that has its own. */
-  isNested?: boolean;
   children?: ReactNode;
 }
 
-export function EmptyState({ illustration, title, message, isNested, children }: EmptyStateProps) {
+export function EmptyState({ illustration, children, ...headingProps }: EmptyStateProps) {
   return (
     <View style={styles.container}>
       {illustration}
-      <View style={styles.text}>
-        <AppText role="heading" variant={isNested ? 'sectionTitle' : 'screenTitle'} isCentered>
-          {title}
-        </AppText>
-        <AppText color="textSecondary" isCentered>
-          {message}
-        </AppText>
-      </View>
+      <CenteredHeading {...headingProps} />
       {children}
     </View>
   );
@@ -38,5 +27,4 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingVertical: spacing.md,
   },
-  text: { width: '100%', maxWidth: sizes.maxPanelWidth, gap: spacing.sm },
 });

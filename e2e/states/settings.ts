@@ -1,4 +1,5 @@
 import { routes } from '../../lib/routes';
+import { buildHunt } from '../../test/support/builders';
 import { PASSCODE } from '../support/scenarios';
 
 const scenario = { path: routes.settings };
@@ -36,6 +37,12 @@ export const settingsStates = {
   ),
   'settings-passcode-setup': buildSetupState('', 'Choose a passcode'),
   'settings-passcode-confirm': buildSetupState(PASSCODE, 'Type it again'),
+  'settings-passcode-equals-pin': {
+    ...buildSetupState(PASSCODE, 'This is also an egg’s PIN'),
+    scenario: {
+      hunts: [buildHunt({ eggs: [{ text: 'Clue', pin: PASSCODE }] })],
+    },
+  },
   'settings-passcode-mismatch': buildSetupState(`${PASSCODE}9999`, /^Those didn’t match/),
   'settings-passcode-set-toast': buildSetupState(PASSCODE.repeat(2), 'Passcode set'),
   'settings-restoring': buildRestoreState({ billingDelayMs: 60_000 }, 'Restore purchases'),

@@ -1,5 +1,8 @@
+import type { EggColor } from '../hunt';
+
 export interface PrintableEgg {
   position: number;
+  color: EggColor;
   /** Null for a photo clue. */
   clueText: string | null;
   /** Null for a text clue, and for a photo clue whose file is missing. */

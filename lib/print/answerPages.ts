@@ -22,7 +22,11 @@ interface Column {
 /** The hunter and PIN columns appear only when an egg has a value for them. */
 function listColumns(eggs: PrintableEgg[]): Column[] {
   const columns: (Column | false)[] = [
-    { className: 'number', heading: 'Egg', renderCell: (egg) => renderNumberBadge(egg.position) },
+    {
+      className: 'number',
+      heading: 'Egg',
+      renderCell: (egg) => renderNumberBadge(egg.position, egg.color),
+    },
     {
       className: 'location',
       heading: 'Hiding spot',

@@ -29,7 +29,7 @@ function renderTurn(hunterName: string | null): string {
   </div>`;
 }
 
-function renderCard({ position, clueText, photoUri, hint, hunterName }: CardEgg): string {
+function renderCard({ position, color, clueText, photoUri, hint, hunterName }: CardEgg): string {
   const layout = computeCardLayout(clueText ?? '', hint);
   let clue = `<p class="missing-photo">${PHOTO_MISSING_MESSAGE}</p>`;
   if (clueText !== null) {
@@ -41,8 +41,8 @@ function renderCard({ position, clueText, photoUri, hint, hunterName }: CardEgg)
     ? `<div class="hint" style="font-size: ${layout.hintFontSize}px">${BULB_SVG}${renderUserText('hint-text', hint)}</div>`
     : '';
 
-  return `<div class="cutout"><article class="card" style="background: ${getCardTint(position)}">
-    ${renderNumberBadge(position)}${RABBIT_SVG}${renderTurn(hunterName)}
+  return `<div class="cutout"><article class="card" style="background: ${getCardTint(color)}">
+    ${renderNumberBadge(position, color)}${RABBIT_SVG}${renderTurn(hunterName)}
     <div class="panel">
       <div class="clue-area" style="font-size: ${layout.clueFontSize}px">${clue}</div>${hintBox}
     </div>

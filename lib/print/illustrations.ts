@@ -1,3 +1,6 @@
+import type { EggColor } from '../hunt';
+import { getDefaultEggColor } from '../hunters';
+
 const EGG_PATH = 'M50 2C76 2 98 48 98 78C98 108 76 126 50 126C24 126 2 108 2 78C2 48 24 2 50 2Z';
 
 const drawZigzag = (y: number, color: string) =>
@@ -13,9 +16,9 @@ const drawDots = (centers: string, color: string, diameter: number) =>
 const drawFlower = (x: number, y: number, scale: number) =>
   `<use href="#flower" transform="translate(${x} ${y}) scale(${scale})"/>`;
 
-/** Cards take these in turn: `color` fills the egg, and `tint` the card's sky. */
-const PALETTES = [
-  {
+/** `color` fills the egg, and `tint` the card's sky. */
+const PALETTES = {
+  pink: {
     color: '#F58FA8',
     tint: '#FDE3EA',
     pattern:
@@ -23,45 +26,45 @@ const PALETTES = [
       drawZigzag(98, '#fff') +
       drawDots('M22 72M50 72M78 72', '#FFE49A', 10),
   },
-  {
+  blue: {
     color: '#6DB9E8',
     tint: '#DBEFFB',
     pattern: drawBand(60, '#fff', 30) + drawZigzag(74, '#F58FA8'),
   },
-  {
+  yellow: {
     color: '#FFC83D',
     tint: '#FFEFC2',
     pattern: drawDots('M36 28M66 40M20 64M50 66M82 74M32 98M66 102', '#fff', 16),
   },
-  {
+  lilac: {
     color: '#A992E2',
     tint: '#E9E2FA',
     pattern: drawFlower(38, 42, 1) + drawFlower(70, 78, 1.1) + drawFlower(28, 94, 0.9),
   },
-  {
+  teal: {
     color: '#5CBFB0',
     tint: '#D7F1EC',
     pattern: drawBand(34, '#fff', 9) + drawBand(62, '#FFE49A', 13) + drawBand(92, '#fff', 9),
   },
-  {
+  orange: {
     color: '#FF9E6B',
     tint: '#FFE5D5',
     pattern:
       [28, 52, 82].map((y) => drawBand(y, '#fff', 5)).join('') +
       drawDots('M18 74M39 77M61 77M82 74', '#B93D66', 9),
   },
-];
+};
 
-const getPaletteIndex = (position: number) => (position - 1) % PALETTES.length;
-
-const EGG_DEFINITIONS = PALETTES.map(
-  ({ color, pattern }, index) => `<g id="egg-${index}">
+const EGG_DEFINITIONS = Object.entries(PALETTES)
+  .map(
+    ([name, { color, pattern }]) => `<g id="egg-${name}">
     <path d="${EGG_PATH}" fill="${color}"/>
     <g clip-path="url(#egg-clip)">${pattern}
       <path d="M62 0C96 50 92 116 16 116V130H104V0Z" fill="#3A2450" fill-opacity=".11"/>
     </g>
   </g>`,
-).join('');
+  )
+  .join('');
 
 const RABBIT_DEFINITION = `<g id="rabbit">
   <g transform="rotate(-10 82 84)">
@@ -107,15 +110,15 @@ export const BULB_SVG = `<svg class="bulb" viewBox="0 0 14 20">
   <path d="M7 0a7 7 0 0 1 4 12.7V14H3v-1.3A7 7 0 0 1 7 0M3.5 15.5h7v2a2.5 2.5 0 0 1 -2.5 2.5H6a2.5 2.5 0 0 1 -2.5 -2.5Z" fill="#D99A12"/>
 </svg>`;
 
-export function getCardTint(position: number): string {
-  return PALETTES[getPaletteIndex(position)]?.tint ?? '#fff';
+export function getCardTint(color: EggColor): string {
+  return PALETTES[color].tint;
 }
 
 /** A plain egg in the card's colour that shows `position`. */
-export function renderNumberBadge(position: number): string {
+export function renderNumberBadge(position: number, color: EggColor): string {
   const fontSize = position < 100 ? 56 : 42;
   return `<svg class="badge" viewBox="0 0 100 128">
-    <use href="#egg-shape" fill="${PALETTES[getPaletteIndex(position)]?.color}"/>
+    <use href="#egg-shape" fill="${PALETTES[color].color}"/>
     <text x="50" y="${76 + fontSize / 3}" font-size="${fontSize}" text-anchor="middle">${position}</text>
   </svg>`;
 }
@@ -123,7 +126,7 @@ export function renderNumberBadge(position: number): string {
 /** Hills with eggs and flowers. The eggs vary with `position`. */
 export function renderMeadow(position: number): string {
   const drawEgg = (offset: number, x: number, y: number, angle: number, scale: number) =>
-    `<use href="#egg-${getPaletteIndex(position + offset)}" transform="translate(${x} ${y}) rotate(${angle}) scale(${scale}) translate(-50 -126)"/>`;
+    `<use href="#egg-${getDefaultEggColor(position + offset)}" transform="translate(${x} ${y}) rotate(${angle}) scale(${scale}) translate(-50 -126)"/>`;
 
   return `<svg class="meadow" viewBox="0 0 326 64">
     <path d="M0 16Q60 6 150 22T326 14V64H0Z" fill="#BFE5B8"/>

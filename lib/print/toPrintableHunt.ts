@@ -1,6 +1,6 @@
 import { getEggLabel, getPlacementNote } from '../eggLabels';
 import type { Hunt } from '../hunt';
-import { findHunterForEgg } from '../hunters';
+import { findHunterForEgg, getEggColor } from '../hunters';
 import type { PrintableHunt } from './PrintableHunt';
 
 export function toPrintableHunt(
@@ -11,6 +11,7 @@ export function toPrintableHunt(
     name: hunt.name,
     eggs: hunt.eggs.map((egg) => ({
       position: egg.position,
+      color: getEggColor(hunt.hunters, egg.position),
       clueText: egg.text,
       photoUri: egg.photoUri && getPhotoUri(egg.photoUri),
       hint: egg.hint,

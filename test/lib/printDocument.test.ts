@@ -9,6 +9,7 @@ function buildDocument(eggOverrides, name = 'Garden') {
     clueText: 'I have two arms',
     photoUri: null,
     hint: null,
+    color: 'pink',
     hunterName: null,
     label: 'Sofa',
     placementNote: null,

@@ -28,6 +28,7 @@ describe('a printable hunt', () => {
       clueText: riddle.text,
       photoUri: null,
       hint: riddle.hint,
+      color: 'pink',
       hunterName: null,
       label: 'Fridge',
       placementNote: findLocation('fridge').placementInstruction,
@@ -53,5 +54,10 @@ describe('a printable hunt', () => {
     ];
     const names = buildPrintableHunt({ hunters }).eggs.map(({ hunterName }) => hunterName);
     expect(names).toEqual(['Mia', 'Leo', 'Mia']);
+  });
+
+  it('gives each egg the colour of its hunter', () => {
+    const { eggs } = buildPrintableHunt({ hunters: [{ name: 'Mia', color: 'blue' }] });
+    expect(eggs.map(({ color }) => color)).toEqual(['blue', 'blue', 'blue']);
   });
 });

@@ -9,7 +9,14 @@ jest.mock('expo-image-manipulator', () => require('../mocks/expoImageManipulator
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 
 const PHOTO_URI = 'file:///documents/photos/tree.jpg';
-const EGG = { hint: null, hunterName: null, label: 'Tree', placementNote: null, pin: null };
+const EGG = {
+  color: 'pink',
+  hint: null,
+  hunterName: null,
+  label: 'Tree',
+  placementNote: null,
+  pin: null,
+};
 const HUNT = {
   name: 'Garden',
   eggs: [

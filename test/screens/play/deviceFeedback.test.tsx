@@ -89,13 +89,14 @@ describe('a screen reader hears', () => {
     expect(getAnnouncements().at(-1)).toMatch(/picture hint/i);
   });
 
-  test('each rejected PIN, and the wait only once', async () => {
+  test('the PIN pad, each rejected PIN, and the wait only once', async () => {
     await launchPlay({ eggs: PIN_EGGS });
     await tap('Found it!');
     await enterIncorrectCodes(5);
     await advanceTime(5000);
 
     expect(getAnnouncements().slice(1)).toEqual([
+      'Crack the code!',
       ...Array(5).fill('Not quite. Try again!'),
       'Try again in 30 seconds',
     ]);
