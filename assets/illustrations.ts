@@ -3,7 +3,6 @@ export const ILLUSTRATIONS = {
   eggTrio: require('./images/illustrations/egg-trio.webp'),
   premiumHero: require('./images/illustrations/premium-hero.webp'),
   rabbitBasket: require('./images/illustrations/rabbit-basket.webp'),
-  rabbitCheering: require('./images/illustrations/rabbit-cheering.webp'),
   rabbitPeeking: require('./images/illustrations/rabbit-peeking.webp'),
   rabbitPuzzled: require('./images/illustrations/rabbit-puzzled.webp'),
   rabbitSitting: require('./images/illustrations/rabbit-sitting.webp'),

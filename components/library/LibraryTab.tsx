@@ -39,9 +39,10 @@ export function LibraryTab({ hunt }: HuntScreenProps) {
           />
         )}
         <View style={styles.tiles}>
-          {locations.map((location) => (
+          {/* Keyed by column, so that a search updates tiles instead of remounting them. */}
+          {locations.map((location, columnIndex) => (
             <LocationTile
-              key={location.id}
+              key={columnIndex}
               huntId={hunt.id}
               location={location}
               width={tileWidth}
@@ -60,7 +61,7 @@ export function LibraryTab({ hunt }: HuntScreenProps) {
       renderItem={({ item }) => renderRow(item)}
       initialNumToRender={3}
       maxToRenderPerBatch={2}
-      windowSize={3}
+      windowSize={2}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={

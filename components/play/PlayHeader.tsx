@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EggStrip } from './EggStrip';
@@ -14,6 +15,9 @@ interface PlayHeaderProps {
 }
 
 export function PlayHeader({ hunt, shownEgg, onExit, onRequestOverride }: PlayHeaderProps) {
+  // The strip follows one frame behind, so that the panel answers a tap first.
+  const stripHunt = useDeferredValue(hunt);
+  const stripEgg = useDeferredValue(shownEgg);
   return (
     <View style={[layout.content, styles.header]}>
       <View style={styles.topRow}>
@@ -33,7 +37,7 @@ export function PlayHeader({ hunt, shownEgg, onExit, onRequestOverride }: PlayHe
         <MuteButton />
       </View>
       <View style={[styles.pill, styles.stripRow]}>
-        <EggStrip hunt={hunt} shownEgg={shownEgg} />
+        <EggStrip hunt={stripHunt} shownEgg={stripEgg} />
         <View style={styles.divider} />
         <OverrideButton onPress={onRequestOverride} />
       </View>

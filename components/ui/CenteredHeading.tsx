@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
-import { sizes, spacing } from '../../theme';
+import { sizes } from '../../theme';
 
 export interface CenteredHeadingProps {
   title: string;
